@@ -1,0 +1,4 @@
+import notifications from "./notifications.json";
+import time from "./time.json";
+
+export const en = { notifications, time };
