@@ -51,7 +51,11 @@ function listForbiddenImports(directory) {
     directory === "features"
       ? [...forbidDirectories(["app"]), NAVIGATION, OTHER_FEATURE]
       : forbidDirectories(LAYERS.slice(0, layerIndex).flat());
-  return [DEV_AND_TEST, ...higherLayers, ...(["core", "models"].includes(directory) ? [REACT] : [])];
+  return [
+    DEV_AND_TEST,
+    ...higherLayers,
+    ...(["core", "models"].includes(directory) ? [REACT] : []),
+  ];
 }
 
 module.exports = [
@@ -78,6 +82,8 @@ module.exports = [
       "@typescript-eslint/switch-exhaustiveness-check": "error",
       // An implementation of an asynchronous interface may have nothing to await.
       "@typescript-eslint/require-await": "off",
+      // Objects are built from closures, so no method depends on `this`.
+      "@typescript-eslint/unbound-method": "off",
     },
   },
   { files: ["test/**", "benchmarks/**"], languageOptions: { globals: { jest: "readonly" } } },

@@ -23,7 +23,8 @@ const offsetCache = new Map<string, Map<EpochDay, DayOffsets>>();
 
 export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateTime {
   const offsets = getDayOffsets(Math.floor(instantMs / DAY_MS), timeZone);
-  const wallMs = instantMs + (instantMs < offsets.transitionMs ? offsets.beforeMs : offsets.afterMs);
+  const wallMs =
+    instantMs + (instantMs < offsets.transitionMs ? offsets.beforeMs : offsets.afterMs);
   const epochDay = Math.floor(wallMs / DAY_MS);
   const minuteOfDay = Math.floor((wallMs - epochDay * DAY_MS) / MINUTE_MS);
   return { epochDay, hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };

@@ -1,0 +1,54 @@
+import { type AppData, getAlarm, getGroup } from "../../models/AppData";
+import type { Commands } from "../AppRuntime";
+import type { RandomSource } from "../platform/services";
+import type { Moment } from "../time/Moment";
+import { copyAlarm, deleteAlarm, saveAlarm, updateAlarm } from "./alarmCommands";
+import {
+  createGroup,
+  deleteGroup,
+  moveGroup,
+  renameGroup,
+  switchGroup,
+  updateGroup,
+} from "./groupCommands";
+
+/** A pure change of the data. It leaves `scheduledIds` to the planner. */
+export type Change = (data: AppData, moment: Moment) => AppData;
+
+/** Binds the pure changes to `commit`, which resolves with the committed data. */
+export function createCommands(
+  commit: (change: Change) => Promise<AppData>,
+  random: RandomSource,
+): Commands {
+  async function execute(change: Change): Promise<void> {
+    await commit(change);
+  }
+
+  return {
+    async createGroup(name) {
+      const id = random.createUuid();
+      return getGroup(await commit((data, moment) => createGroup(data, id, name, moment)), id);
+    },
+    renameGroup: (groupId, name) => execute((data) => renameGroup(data, groupId, name)),
+    moveGroup: (groupId, direction) => execute((data) => moveGroup(data, groupId, direction)),
+    switchGroup: (groupId, enabled) => execute((data) => switchGroup(data, groupId, enabled)),
+    setGroupCollapsed: (groupId, collapsed) =>
+      execute((data) => updateGroup(data, groupId, { collapsed })),
+    deleteGroup: (groupId) => execute((data) => deleteGroup(data, groupId)),
+
+    async saveAlarm(input) {
+      const id = input.id ?? random.createUuid();
+      return getAlarm(await commit((data, moment) => saveAlarm(data, id, input, moment)), id);
+    },
+    switchAlarm: (alarmId, enabled) =>
+      execute((data, moment) => updateAlarm(data, alarmId, { enabled }, moment)),
+    async copyAlarm(alarmId) {
+      const id = random.createUuid();
+      return getAlarm(await commit((data, moment) => copyAlarm(data, alarmId, id, moment)), id);
+    },
+    deleteAlarm: (alarmId) => execute((data) => deleteAlarm(data, alarmId)),
+
+    updateSettings: (changes) =>
+      execute((data) => ({ ...data, settings: { ...data.settings, ...changes } })),
+  };
+}

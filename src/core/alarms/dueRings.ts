@@ -1,0 +1,50 @@
+import { type AppData, getAlarm, putAlarms } from "../../models/AppData";
+import { isFinalRing, type Ring } from "../../models/Ring";
+import { type Moment, toIsoString } from "../time/Moment";
+import { HOUR_MS } from "../time/units";
+import { getDueMs, listIdsPlannedUntil, resolveRing } from "./plannedTriggers";
+
+/** From UTC−12 to UTC+14. */
+const MAX_ZONE_SHIFT_MS = 26 * HOUR_MS;
+
+/**
+ * Lists the planned occurrences whose local date and time have passed in the current zone.
+ * `plannedTimeZone` is the zone in which the triggers were planned, if it is known.
+ */
+export function listDueRings(
+  data: AppData,
+  { nowMs, timeZone }: Moment,
+  plannedTimeZone: string | null,
+): Ring[] {
+  const untilMs = timeZone === plannedTimeZone ? nowMs : nowMs + MAX_ZONE_SHIFT_MS;
+  return listIdsPlannedUntil(data, untilMs)
+    .filter((id) => getDueMs(data, id, timeZone) <= nowMs)
+    .map((id) => resolveRing(data, id, timeZone));
+}
+
+/** Removes `rings` from the `scheduledIds` of their alarms. */
+export function unscheduleRings(data: AppData, rings: readonly Ring[]): AppData {
+  const ringIds = new Set(rings.map((ring) => ring.id));
+  const alarms = [...new Set(rings.map((ring) => getAlarm(data, ring.alarmId)))];
+  return putAlarms(
+    data,
+    alarms.map((alarm) => ({
+      ...alarm,
+      scheduledIds: alarm.scheduledIds.filter((id) => !ringIds.has(id)),
+    })),
+  );
+}
+
+/** Switches off the one-time alarms of `finishedRings`, which were dismissed or missed. */
+export function switchOffOneTimeAlarms(
+  data: AppData,
+  finishedRings: readonly Ring[],
+  moment: Moment,
+): AppData {
+  const alarms = finishedRings.flatMap((ring) => {
+    const alarm = data.alarms.get(ring.alarmId);
+    if (!alarm || !isFinalRing(ring, alarm)) return [];
+    return { ...alarm, enabled: false, scheduledIds: [], updatedAt: toIsoString(moment) };
+  });
+  return putAlarms(data, alarms);
+}

@@ -1,0 +1,75 @@
+import isEqual from "fast-deep-equal";
+
+import type { Alarm } from "../../models/Alarm";
+import {
+  type AppData,
+  diffTables,
+  getAlarm,
+  getGroup,
+  listGroupAlarms,
+  putAlarms,
+} from "../../models/AppData";
+import type { Group } from "../../models/Group";
+import { isFinalRing } from "../../models/Ring";
+import type { Moment } from "../time/Moment";
+import { listNextOccurrences, type Occurrence } from "../time/occurrence";
+import { formatTriggerIdPrefix, parseTriggerId, replaceTriggerSuffix } from "./triggerId";
+
+interface PlanRequest extends Moment {
+  /** The alarms to plan. */
+  readonly alarmIds: Iterable<string>;
+  /** The alarms that keep none of their ids, because the payload of their triggers may differ. */
+  readonly touchedAlarmIds: ReadonlySet<string>;
+  /** The suffix of new ids. */
+  readonly suffix: string;
+}
+
+/** Returns `data` with the expected `scheduledIds` on the requested alarms. */
+export function planTriggers(data: AppData, request: PlanRequest): AppData {
+  const changedAlarms: Alarm[] = [];
+  for (const alarmId of request.alarmIds) {
+    const alarm = getAlarm(data, alarmId);
+    const reusableIds = request.touchedAlarmIds.has(alarmId) ? [] : alarm.scheduledIds;
+    const scheduledIds = listExpectedOccurrences(data, alarm, request).map((occurrence) => {
+      const prefix = formatTriggerIdPrefix(alarmId, occurrence);
+      return reusableIds.find((id) => id.startsWith(prefix)) ?? prefix + request.suffix;
+    });
+    if (!isEqual(scheduledIds, alarm.scheduledIds)) changedAlarms.push({ ...alarm, scheduledIds });
+  }
+  return putAlarms(data, changedAlarms);
+}
+
+/** Returns `data` with `suffix` on each of `triggerIds`. */
+export function renewTriggerIds(data: AppData, triggerIds: string[], suffix: string): AppData {
+  const alarmIds = new Set(triggerIds.map((id) => parseTriggerId(id).alarmId));
+  const renewedAlarms = [...alarmIds].map((alarmId) => {
+    const alarm = getAlarm(data, alarmId);
+    const scheduledIds = alarm.scheduledIds.map((id) =>
+      triggerIds.includes(id) ? replaceTriggerSuffix(id, suffix) : id,
+    );
+    return { ...alarm, scheduledIds };
+  });
+  return putAlarms(data, renewedAlarms);
+}
+
+/** Lists the alarms of `next` whose triggers may differ from those in `previous`. */
+export function listAffectedAlarmIds(previous: AppData, next: AppData): Set<string> {
+  const changedAlarms = diffTables(previous.alarms, next.alarms).changedRows;
+  const alarmsOfChangedGroups = diffTables(previous.groups, next.groups)
+    .changedRows.filter((group) => affectsTriggers(previous.groups.get(group.id), group))
+    .flatMap((group) => listGroupAlarms(next, group.id));
+  return new Set([...changedAlarms, ...alarmsOfChangedGroups].map((alarm) => alarm.id));
+}
+
+/** The name counts because notifications show it. */
+function affectsTriggers(previous: Group | undefined, next: Group): boolean {
+  return previous?.enabled !== next.enabled || previous.name !== next.name;
+}
+
+function listExpectedOccurrences(data: AppData, alarm: Alarm, moment: Moment): Occurrence[] {
+  if (!alarm.enabled || !getGroup(data, alarm.groupId).enabled) return [];
+  for (const ring of data.pendingRings.values()) {
+    if (isFinalRing(ring, alarm)) return [];
+  }
+  return listNextOccurrences(alarm, moment.nowMs, moment.timeZone);
+}

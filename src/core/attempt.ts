@@ -1,0 +1,16 @@
+import type { Logger } from "./platform/services";
+
+/** Runs a step whose failure must not stop the steps after it. Resolves with false if it failed. */
+export type Attempt = (stepName: string, step: () => Promise<unknown>) => Promise<boolean>;
+
+export function createAttempt(logger: Logger): Attempt {
+  return async (stepName, step) => {
+    try {
+      await step();
+      return true;
+    } catch (error) {
+      logger.logError(`${stepName} failed`, error);
+      return false;
+    }
+  };
+}

@@ -1,0 +1,116 @@
+import pLimit from "p-limit";
+
+import type { Ring } from "../models/Ring";
+import { createCommands } from "./alarms/createCommands";
+import { createReconciler } from "./alarms/reconciler";
+import type { AppRuntime, AppSnapshot } from "./AppRuntime";
+import { createAttempt } from "./attempt";
+import type { Services } from "./platform/services";
+import { createFallbackAlarm } from "./ringing/fallbackAlarm";
+import { createPlayback } from "./ringing/playback";
+import { createRingQueue } from "./ringing/ringQueue";
+import { createSnapshotStore } from "./snapshotStore";
+import { createDataStore } from "./storage/dataStore";
+import { MIDNIGHT, toInstantMs, toLocalDateTime } from "./time/localTime";
+import { MINUTE_MS } from "./time/units";
+
+const RETRY_DELAY_MS = MINUTE_MS;
+
+/** Creates the one runtime of a process. It calls no service until one of its methods is called. */
+export function createAppRuntime(services: Services): AppRuntime {
+  const { repository, ringingHost, permissions, clock, random, logger } = services;
+  const attempt = createAttempt(logger);
+  const snapshots = createSnapshotStore();
+  const store = createDataStore(repository);
+  const fallbackAlarm = createFallbackAlarm(services);
+  const playback = createPlayback(services, {
+    onToneAudible() {
+      void attempt("postponing the fallback deadline", () => fallbackAlarm.postponeDeadline());
+      void attempt("stopping the fallback alarm", () => ringingHost.stopFallbackAlarm());
+    },
+    onPreviewChange: (previewRingtoneId) => snapshots.publish({ previewRingtoneId }),
+  });
+  const queue = createRingQueue(services, playback, fallbackAlarm, snapshots);
+  const reconciler = createReconciler(services, { store, queue, fallbackAlarm, snapshots });
+  const runSerially = pLimit(1);
+  let cancelTimer: (() => void) | null = null;
+
+  function enqueue<T>(operation: () => Promise<T>): Promise<T> {
+    return runSerially(async () => {
+      try {
+        return await operation();
+      } finally {
+        // Timers do not run in the background, so an alarm that is already due cannot wait for one.
+        while (reconciler.hasDueRing()) await reconciler.reconcile(null);
+        restartTimer();
+        if (queue.getEntries().length === 0 && runSerially.pendingCount === 0) {
+          await attempt("stopping the foreground service", () => ringingHost.stopService());
+        }
+      }
+    });
+  }
+
+  function reconcile(deliveredRing: Ring | null = null): Promise<void> {
+    return enqueue(() => reconciler.reconcile(deliveredRing));
+  }
+
+  function restartTimer(): void {
+    cancelTimer?.();
+    const snapshot = snapshots.getSnapshot();
+    if (snapshot.storageStatus !== "ready") return;
+    const delayMs = getNextReconciliationMs(snapshot) - clock.getNowMs();
+    cancelTimer = clock.startTimer(Math.max(0, delayMs), () => void reconcile());
+  }
+
+  return {
+    getSnapshot: snapshots.getSnapshot,
+    subscribe: snapshots.subscribe,
+    ...createCommands(
+      (change) =>
+        enqueue(async () => {
+          await reconciler.execute(change);
+          return store.getData();
+        }),
+      random,
+    ),
+    clock,
+    random,
+    logger,
+    reconcile: () => reconcile(),
+    handleDelivery(ring) {
+      // Until the service runs, Android may freeze the process.
+      void attempt("starting the foreground service", () => ringingHost.startService());
+      return reconcile(ring);
+    },
+    handleSystemEvent: () =>
+      enqueue(() => {
+        reconciler.requestRearm();
+        return reconciler.reconcile(null);
+      }),
+    async dismissRing(ringId) {
+      await queue.dismiss(ringId);
+      await reconcile();
+    },
+    startPreview: playback.startPreview,
+    stopPreview: playback.stopPreview,
+    async requestPermission(kind) {
+      await permissions.request(kind);
+      await reconcile();
+    },
+    async openPermissionSettings(kind) {
+      await permissions.openSettings(kind);
+      await reconcile();
+    },
+  };
+}
+
+/** The next alarm, the next local midnight or the retry of a failure, whichever comes first. */
+function getNextReconciliationMs(snapshot: AppSnapshot): number {
+  const { nextRing, isSchedulingFailing, reconciledAtMs, timeZone } = snapshot;
+  const tomorrow = toLocalDateTime(reconciledAtMs, timeZone).epochDay + 1;
+  return Math.min(
+    nextRing?.occurrenceMs ?? Infinity,
+    toInstantMs(tomorrow, MIDNIGHT, timeZone),
+    isSchedulingFailing ? reconciledAtMs + RETRY_DELAY_MS : Infinity,
+  );
+}
