@@ -1,5 +1,6 @@
 import type { Alarm } from "../models/Alarm";
 import type { AppData } from "../models/AppData";
+import type { EpochDay } from "../models/EpochDay";
 import type { Group } from "../models/Group";
 import type { PermissionGrants, PermissionKind } from "../models/Permission";
 import type { Ring } from "../models/Ring";
@@ -33,13 +34,18 @@ export interface Commands {
   createGroup(name: string): Promise<Group>;
   renameGroup(groupId: string, name: string): Promise<void>;
   moveGroup(groupId: string, direction: "up" | "down"): Promise<void>;
+  /** Also ends a pause. */
   switchGroup(groupId: string, enabled: boolean): Promise<void>;
+  /** Switches the group off until `resumeDay`, which must be after today. */
+  pauseGroup(groupId: string, resumeDay: EpochDay): Promise<void>;
   setGroupCollapsed(groupId: string, collapsed: boolean): Promise<void>;
   deleteGroup(groupId: string): Promise<void>;
   saveAlarm(input: AlarmInput): Promise<Alarm>;
   switchAlarm(alarmId: string, enabled: boolean): Promise<void>;
   /** Resolves with the copy. Deleting it is the undo. */
   copyAlarm(alarmId: string): Promise<Alarm>;
+  /** Ignores one-time alarms. */
+  setDaySkipped(alarmIds: readonly string[], epochDay: EpochDay, isSkipped: boolean): Promise<void>;
   deleteAlarm(alarmId: string): Promise<void>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }

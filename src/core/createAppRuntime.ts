@@ -11,7 +11,8 @@ import { createPlayback } from "./ringing/playback";
 import { createRingQueue } from "./ringing/ringQueue";
 import { createSnapshotStore } from "./snapshotStore";
 import { createDataStore } from "./storage/dataStore";
-import { MIDNIGHT, toInstantMs, toLocalDateTime } from "./time/localTime";
+import { MIDNIGHT, toInstantMs } from "./time/localTime";
+import { getToday } from "./time/Moment";
 import { MINUTE_MS } from "./time/units";
 
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -107,7 +108,7 @@ export function createAppRuntime(services: Services): AppRuntime {
 /** The next alarm, the next local midnight or the retry of a failure, whichever comes first. */
 function getNextReconciliationMs(snapshot: AppSnapshot): number {
   const { nextRing, isSchedulingFailing, reconciledAtMs, timeZone } = snapshot;
-  const tomorrow = toLocalDateTime(reconciledAtMs, timeZone).epochDay + 1;
+  const tomorrow = getToday({ nowMs: reconciledAtMs, timeZone }) + 1;
   return Math.min(
     nextRing?.occurrenceMs ?? Infinity,
     toInstantMs(tomorrow, MIDNIGHT, timeZone),

@@ -1,3 +1,4 @@
+import type { EpochDay } from "./EpochDay";
 import { NO_REPEAT, type RepeatDays } from "./RepeatDays";
 import { countCodePoints, normalizeText } from "./text";
 import { ValidationError } from "./ValidationError";
@@ -26,6 +27,8 @@ export interface Alarm extends AlarmFields {
   readonly id: string;
   readonly groupId: string;
   readonly enabled: boolean;
+  /** The dates on which a repeating alarm does not ring, in ascending order. */
+  readonly skippedDays: readonly EpochDay[];
   /** The ids of the planned triggers, soonest first. */
   readonly scheduledIds: readonly string[];
   readonly createdAt: string;
@@ -70,6 +73,10 @@ export function parseLabel(input: string | null): string | null {
 
 export function getMinuteOfDay({ hour, minute }: TimeOfDay): number {
   return hour * 60 + minute;
+}
+
+export function hasSameSchedule(left: AlarmFields, right: AlarmFields): boolean {
+  return left.repeatDays === right.repeatDays && getMinuteOfDay(left) === getMinuteOfDay(right);
 }
 
 /** Adds `minuteCount` (not negative) to `time`, wrapping at midnight. */

@@ -1,3 +1,4 @@
+import type { EpochDay } from "./EpochDay";
 import { countCodePoints, normalizeText } from "./text";
 import { ValidationError } from "./ValidationError";
 
@@ -5,6 +6,8 @@ export interface Group {
   readonly id: string;
   readonly name: string;
   readonly enabled: boolean;
+  /** The date on which a group that is off switches itself on. Null unless the group is paused. */
+  readonly resumeDay: EpochDay | null;
   readonly sortOrder: number;
   readonly collapsed: boolean;
   readonly createdAt: string;

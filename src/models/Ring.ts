@@ -1,4 +1,4 @@
-import { type Alarm, type AlarmFields, getMinuteOfDay } from "./Alarm";
+import { type Alarm, type AlarmFields, hasSameSchedule } from "./Alarm";
 import { NO_REPEAT } from "./RepeatDays";
 
 /**
@@ -26,10 +26,5 @@ export function compareRings(left: Ring, right: Ring): number {
 
 /** True if `alarm` is a one-time alarm that has not been rescheduled since `ring` fired. */
 export function isFinalRing(ring: Ring, alarm: Alarm): boolean {
-  return (
-    ring.alarmId === alarm.id &&
-    ring.repeatDays === NO_REPEAT &&
-    alarm.repeatDays === NO_REPEAT &&
-    getMinuteOfDay(ring) === getMinuteOfDay(alarm)
-  );
+  return ring.alarmId === alarm.id && ring.repeatDays === NO_REPEAT && hasSameSchedule(ring, alarm);
 }

@@ -3,6 +3,7 @@ export type ValidationErrorCode =
   | "nameTooLong"
   | "nameUsed"
   | "labelTooLong"
+  | "dateNotInFuture"
   | "groupLimit"
   | "alarmLimit"
   | "groupNotFound"

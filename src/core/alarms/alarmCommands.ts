@@ -4,10 +4,13 @@ import {
   ALARM_COUNT_LIMIT,
   type AlarmFields,
   COPY_OFFSET_MINUTES,
+  hasSameSchedule,
   parseLabel,
   pickAlarmFields,
 } from "../../models/Alarm";
 import { type AppData, deleteRows, getAlarm, getGroup, putAlarms } from "../../models/AppData";
+import type { EpochDay } from "../../models/EpochDay";
+import { NO_REPEAT } from "../../models/RepeatDays";
 import { ValidationError } from "../../models/ValidationError";
 import { type Moment, toIsoString } from "../time/Moment";
 import { updateGroup } from "./groupCommands";
@@ -17,6 +20,8 @@ export interface AlarmInput extends AlarmFields {
   readonly id: string | null;
   readonly groupId: string;
 }
+
+type SavedFields = Omit<AlarmInput, "id">;
 
 /** Stores `input` under `alarmId`, switches the alarm on and expands its group to show it. */
 export function saveAlarm(
@@ -30,7 +35,7 @@ export function saveAlarm(
   const saved =
     input.id === null
       ? insertAlarm(data, alarmId, fields, moment)
-      : updateAlarm(data, alarmId, { ...fields, enabled: true }, moment);
+      : replaceAlarmFields(data, alarmId, fields, moment);
   const expanded = group.collapsed ? updateGroup(saved, group.id, { collapsed: false }) : saved;
   return { ...expanded, settings: { ...data.settings, lastGroupId: group.id } };
 }
@@ -52,21 +57,59 @@ export function updateAlarm(
   return putAlarms(data, [alarm]);
 }
 
+/** Skips or restores the occurrence on `epochDay` of each repeating alarm in `alarmIds`. */
+export function setDaySkipped(
+  data: AppData,
+  alarmIds: readonly string[],
+  epochDay: EpochDay,
+  isSkipped: boolean,
+  moment: Moment,
+): AppData {
+  const updatedAt = toIsoString(moment);
+  const alarms = alarmIds
+    .map((alarmId) => getAlarm(data, alarmId))
+    .filter((alarm) => alarm.repeatDays !== NO_REPEAT)
+    .map((alarm) => {
+      const otherDays = alarm.skippedDays.filter((day) => day !== epochDay);
+      const skippedDays = isSkipped ? [...otherDays, epochDay].sort((a, b) => a - b) : otherDays;
+      return { ...alarm, skippedDays, updatedAt };
+    });
+  return putAlarms(data, alarms);
+}
+
 export function deleteAlarm(data: AppData, alarmId: string): AppData {
   return { ...data, alarms: deleteRows(data.alarms, [alarmId]) };
 }
 
-function insertAlarm(
+/** Returns the skips that `alarm` keeps when it is saved with `fields`. */
+export function getRetainedSkips(alarm: Alarm, fields: AlarmFields): readonly EpochDay[] {
+  return hasSameSchedule(alarm, fields) ? alarm.skippedDays : [];
+}
+
+function replaceAlarmFields(
   data: AppData,
   id: string,
-  fields: AlarmFields & Pick<Alarm, "groupId">,
+  fields: SavedFields,
   moment: Moment,
 ): AppData {
+  const skippedDays = getRetainedSkips(getAlarm(data, id), fields);
+  return updateAlarm(data, id, { ...fields, enabled: true, skippedDays }, moment);
+}
+
+function insertAlarm(data: AppData, id: string, fields: SavedFields, moment: Moment): AppData {
   if (data.alarms.size >= ALARM_COUNT_LIMIT) {
     throw new ValidationError("alarmLimit", `alarm count is at its limit of ${ALARM_COUNT_LIMIT}`);
   }
   const createdAt = toIsoString(moment);
   return putAlarms(data, [
-    { ...fields, id, enabled: true, scheduledIds: [], createdAt, updatedAt: createdAt },
+    {
+      ...fields,
+      id,
+      enabled: true,
+      skippedDays: [],
+      scheduledIds: [],
+      createdAt,
+      updatedAt: createdAt,
+    },
   ]);
 }

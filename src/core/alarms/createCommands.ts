@@ -2,11 +2,12 @@ import { type AppData, getAlarm, getGroup } from "../../models/AppData";
 import type { Commands } from "../AppRuntime";
 import type { RandomSource } from "../platform/services";
 import type { Moment } from "../time/Moment";
-import { copyAlarm, deleteAlarm, saveAlarm, updateAlarm } from "./alarmCommands";
+import { copyAlarm, deleteAlarm, saveAlarm, setDaySkipped, updateAlarm } from "./alarmCommands";
 import {
   createGroup,
   deleteGroup,
   moveGroup,
+  pauseGroup,
   renameGroup,
   switchGroup,
   updateGroup,
@@ -32,6 +33,8 @@ export function createCommands(
     renameGroup: (groupId, name) => execute((data) => renameGroup(data, groupId, name)),
     moveGroup: (groupId, direction) => execute((data) => moveGroup(data, groupId, direction)),
     switchGroup: (groupId, enabled) => execute((data) => switchGroup(data, groupId, enabled)),
+    pauseGroup: (groupId, resumeDay) =>
+      execute((data, moment) => pauseGroup(data, groupId, resumeDay, moment)),
     setGroupCollapsed: (groupId, collapsed) =>
       execute((data) => updateGroup(data, groupId, { collapsed })),
     deleteGroup: (groupId) => execute((data) => deleteGroup(data, groupId)),
@@ -46,6 +49,8 @@ export function createCommands(
       const id = random.createUuid();
       return getAlarm(await commit((data, moment) => copyAlarm(data, alarmId, id, moment)), id);
     },
+    setDaySkipped: (alarmIds, epochDay, isSkipped) =>
+      execute((data, moment) => setDaySkipped(data, alarmIds, epochDay, isSkipped, moment)),
     deleteAlarm: (alarmId) => execute((data) => deleteAlarm(data, alarmId)),
 
     updateSettings: (changes) =>

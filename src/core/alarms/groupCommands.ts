@@ -5,9 +5,10 @@ import {
   listGroupAlarms,
   putGroups,
 } from "../../models/AppData";
+import type { EpochDay } from "../../models/EpochDay";
 import { type Group, GROUP_COUNT_LIMIT, parseGroupName, sortGroups } from "../../models/Group";
 import { ValidationError } from "../../models/ValidationError";
-import { type Moment, toIsoString } from "../time/Moment";
+import { getToday, type Moment, toIsoString } from "../time/Moment";
 
 export function createGroup(data: AppData, id: string, name: string, moment: Moment): AppData {
   const groups = sortGroups(data.groups.values());
@@ -18,6 +19,7 @@ export function createGroup(data: AppData, id: string, name: string, moment: Mom
     id,
     name: parseGroupName(name, groups),
     enabled: true,
+    resumeDay: null,
     sortOrder: (groups.at(-1)?.sortOrder ?? -1) + 1,
     collapsed: false,
     createdAt: toIsoString(moment),
@@ -36,7 +38,23 @@ export function renameGroup(data: AppData, groupId: string, name: string): AppDa
 
 /** Never writes to the group's alarms, so each keeps its own `enabled`. */
 export function switchGroup(data: AppData, groupId: string, enabled: boolean): AppData {
-  return updateGroup(data, groupId, { enabled });
+  return updateGroup(data, groupId, { enabled, resumeDay: null });
+}
+
+export function pauseGroup(
+  data: AppData,
+  groupId: string,
+  resumeDay: EpochDay,
+  moment: Moment,
+): AppData {
+  const today = getToday(moment);
+  if (resumeDay <= today) {
+    throw new ValidationError(
+      "dateNotInFuture",
+      `resumeDay ${resumeDay} is not after today, ${today}`,
+    );
+  }
+  return updateGroup(data, groupId, { enabled: false, resumeDay });
 }
 
 /** Swaps the group with its neighbour, if it has one in that direction. */

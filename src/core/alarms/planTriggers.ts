@@ -12,7 +12,7 @@ import {
 import type { Group } from "../../models/Group";
 import { isFinalRing } from "../../models/Ring";
 import type { Moment } from "../time/Moment";
-import { listNextOccurrences, type Occurrence } from "../time/occurrence";
+import { getActiveSchedule, listNextOccurrences, type Occurrence } from "../time/occurrence";
 import { formatTriggerIdPrefix, parseTriggerId, replaceTriggerSuffix } from "./triggerId";
 
 interface PlanRequest extends Moment {
@@ -63,13 +63,18 @@ export function listAffectedAlarmIds(previous: AppData, next: AppData): Set<stri
 
 /** The name counts because notifications show it. */
 function affectsTriggers(previous: Group | undefined, next: Group): boolean {
-  return previous?.enabled !== next.enabled || previous.name !== next.name;
+  return (
+    previous?.enabled !== next.enabled ||
+    previous.resumeDay !== next.resumeDay ||
+    previous.name !== next.name
+  );
 }
 
 function listExpectedOccurrences(data: AppData, alarm: Alarm, moment: Moment): Occurrence[] {
-  if (!alarm.enabled || !getGroup(data, alarm.groupId).enabled) return [];
+  const schedule = getActiveSchedule(alarm, getGroup(data, alarm.groupId));
+  if (!schedule) return [];
   for (const ring of data.pendingRings.values()) {
     if (isFinalRing(ring, alarm)) return [];
   }
-  return listNextOccurrences(alarm, moment.nowMs, moment.timeZone);
+  return listNextOccurrences(schedule, moment.nowMs, moment.timeZone);
 }

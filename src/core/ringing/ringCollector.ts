@@ -1,10 +1,11 @@
 import { createTable } from "../../models/AppData";
 import { compareRings, type Ring } from "../../models/Ring";
 import { listDueRings, switchOffOneTimeAlarms, unscheduleRings } from "../alarms/dueRings";
+import { expireDates } from "../alarms/expireDates";
 import { createAttempt } from "../attempt";
 import type { AlarmNotification, Services } from "../platform/services";
 import type { DataStore } from "../storage/dataStore";
-import type { Moment } from "../time/Moment";
+import { getToday, type Moment } from "../time/Moment";
 import { isAlertingFor, isLate } from "./missedRings";
 import type { RingQueue } from "./ringQueue";
 
@@ -61,8 +62,13 @@ export function createRingCollector(
       const missedRings = await admitRings([...storedRings, ...dueRings], moment.nowMs);
 
       const finishedRings = [...missedRings, ...queue.takeDismissed()];
+      const collected = switchOffOneTimeAlarms(
+        unscheduleRings(data, dueRings),
+        finishedRings,
+        moment,
+      );
       const next = {
-        ...switchOffOneTimeAlarms(unscheduleRings(data, dueRings), finishedRings, moment),
+        ...expireDates(collected, getToday(moment)),
         pendingRings: createTable(queue.getEntries()),
       };
       await attempt("storing the ring queue", () => store.record(next));

@@ -58,6 +58,11 @@ const MIGRATIONS: readonly string[] = [
     vibrate INTEGER NOT NULL
   ) STRICT;
   `,
+  `
+  ALTER TABLE "Group" ADD COLUMN resumeDay INTEGER CHECK (resumeDay IS NULL OR enabled = 0);
+  ALTER TABLE Alarm ADD COLUMN skippedDays TEXT NOT NULL DEFAULT '[]'
+    CHECK (json_type(skippedDays) = 'array');
+  `,
 ];
 
 /** The database was written by a later release of the app. */

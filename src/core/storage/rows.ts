@@ -1,4 +1,5 @@
 import type { Alarm } from "../../models/Alarm";
+import type { EpochDay } from "../../models/EpochDay";
 import { getGroupNameKey, type Group } from "../../models/Group";
 import type { Ring } from "../../models/Ring";
 import type { Settings } from "../../models/Settings";
@@ -24,6 +25,7 @@ export function decodeGroup(row: SqlRow<Group>): Group {
     id: row.id,
     name: row.name,
     enabled: row.enabled === 1,
+    resumeDay: row.resumeDay,
     sortOrder: row.sortOrder,
     collapsed: row.collapsed === 1,
     createdAt: row.createdAt,
@@ -35,6 +37,7 @@ export function decodeAlarm(row: SqlRow<Alarm>): Alarm {
     ...row,
     enabled: row.enabled === 1,
     vibrate: row.vibrate === 1,
+    skippedDays: JSON.parse(row.skippedDays) as EpochDay[],
     scheduledIds: JSON.parse(row.scheduledIds) as string[],
   };
 }

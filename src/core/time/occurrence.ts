@@ -1,5 +1,6 @@
-import type { TimeOfDay } from "../../models/Alarm";
+import type { Alarm, TimeOfDay } from "../../models/Alarm";
 import { type EpochDay, getWeekdayIndex } from "../../models/EpochDay";
+import type { Group } from "../../models/Group";
 import {
   EVERY_DAY,
   hasWeekday,
@@ -11,6 +12,16 @@ import { toInstantMs, toLocalDateTime } from "./localTime";
 
 export interface Schedule extends TimeOfDay {
   readonly repeatDays: RepeatDays;
+  readonly skippedDays?: readonly EpochDay[];
+  /** No occurrence is on an earlier date. */
+  readonly firstDay?: EpochDay | null;
+}
+
+/** Returns when `alarm` rings as a member of `group`, or null if it does not. */
+export function getActiveSchedule(alarm: Alarm, group: Group): Schedule | null {
+  if (!alarm.enabled || (!group.enabled && group.resumeDay === null)) return null;
+  const { hour, minute, repeatDays, skippedDays } = alarm;
+  return { hour, minute, repeatDays, skippedDays, firstDay: group.resumeDay };
 }
 
 export interface Occurrence {
@@ -32,10 +43,12 @@ export function listNextOccurrences(
   let remainingDays = isOneTime ? EVERY_DAY : schedule.repeatDays & EVERY_DAY;
   // A daylight-saving gap before midnight moves yesterday's occurrence into today.
   const yesterday = toLocalDateTime(afterMs, timeZone).epochDay - 1;
+  const firstDay = Math.max(yesterday, schedule.firstDay ?? yesterday);
 
-  for (let epochDay = yesterday; remainingDays !== NO_REPEAT; epochDay++) {
+  for (let epochDay = firstDay; remainingDays !== NO_REPEAT; epochDay++) {
     const weekdayIndex = getWeekdayIndex(epochDay);
     if (!hasWeekday(remainingDays, weekdayIndex)) continue;
+    if (schedule.skippedDays?.includes(epochDay)) continue;
     const instantMs = toInstantMs(epochDay, schedule, timeZone);
     if (instantMs <= afterMs) continue;
     occurrences.push({ epochDay, instantMs });

@@ -1,0 +1,60 @@
+import type { Alarm } from "../../models/Alarm";
+import { type AppData, getGroup } from "../../models/AppData";
+import { DAYS_PER_WEEK, type EpochDay } from "../../models/EpochDay";
+import type { Group } from "../../models/Group";
+import { NO_REPEAT } from "../../models/RepeatDays";
+import { getToday, type Moment } from "../time/Moment";
+import {
+  getActiveSchedule,
+  listNextOccurrences,
+  type Occurrence,
+  type Schedule,
+} from "../time/occurrence";
+
+export interface WeekEntry extends Occurrence {
+  readonly alarm: Alarm;
+  readonly group: Group;
+  readonly isSkipped: boolean;
+}
+
+export interface WeekDay {
+  readonly epochDay: EpochDay;
+  /** In ringing order. */
+  readonly entries: readonly WeekEntry[];
+}
+
+/** Lists today and the next seven days, with the occurrences that are still ahead. */
+export function listWeekAhead(data: Pick<AppData, "groups" | "alarms">, moment: Moment): WeekDay[] {
+  const today = getToday(moment);
+  const days = Array.from({ length: DAYS_PER_WEEK + 1 }, (_, dayIndex) => ({
+    epochDay: today + dayIndex,
+    entries: [] as WeekEntry[],
+  }));
+  // Each day's sort is stable, so this order breaks its ties.
+  const alarms = [...data.alarms.values()].sort(
+    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  );
+
+  for (const alarm of alarms) {
+    const group = getGroup(data, alarm.groupId);
+    const schedule = getActiveSchedule(alarm, group);
+    if (!schedule) continue;
+    for (const { epochDay, instantMs } of listTwoRounds({ ...schedule, skippedDays: [] }, moment)) {
+      const isSkipped = alarm.skippedDays.includes(epochDay);
+      const day = days[Math.max(0, epochDay - today)];
+      day?.entries.push({ epochDay, instantMs, alarm, group, isSkipped });
+    }
+  }
+  days.forEach(({ entries }) =>
+    entries.sort((a, b) => a.instantMs - b.instantMs || a.group.sortOrder - b.group.sortOrder),
+  );
+  return days;
+}
+
+/** Eight days hold today's weekday twice, so a repeating schedule needs its second round too. */
+function listTwoRounds(schedule: Schedule, { nowMs, timeZone }: Moment): Occurrence[] {
+  const firstRound = listNextOccurrences(schedule, nowMs, timeZone);
+  const lastOccurrence = firstRound.at(-1);
+  if (!lastOccurrence || schedule.repeatDays === NO_REPEAT) return firstRound;
+  return [...firstRound, ...listNextOccurrences(schedule, lastOccurrence.instantMs, timeZone)];
+}
