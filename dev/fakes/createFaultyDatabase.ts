@@ -7,6 +7,10 @@ export interface FaultyDatabase {
   setFault(fault: DatabaseFault): void;
 }
 
+export class SimulatedDatabaseError extends Error {
+  override readonly name = "SimulatedDatabaseError";
+}
+
 /** Wraps a database so that its reads and writes fail on demand. ROLLBACK always succeeds. */
 export function createFaultyDatabase(
   state: PhoneState,
@@ -16,7 +20,7 @@ export function createFaultyDatabase(
     const fault = state.databaseFault;
     if (!faults.includes(fault)) return;
     if (fault === "nextWrite") state.databaseFault = "none";
-    throw new Error(`simulated disk I/O error: databaseFault is "${fault}"`);
+    throw new SimulatedDatabaseError(`simulated disk I/O error: databaseFault is "${fault}"`);
   }
 
   return {
