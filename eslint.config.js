@@ -1,3 +1,5 @@
+const { readdirSync } = require("node:fs");
+
 const reactNativeConfig = require("@react-native/eslint-config/flat");
 const simpleImportSort = require("eslint-plugin-simple-import-sort");
 const typescriptEslint = require("typescript-eslint");
@@ -27,7 +29,7 @@ const NAVIGATION = {
   message: "A feature may import only the route types from src/navigation.",
 };
 const OTHER_FEATURE = {
-  regex: "^\\.\\./\\.\\./\\w",
+  regex: `^(\\.\\./)+(features/)?(${readdirSync(`${__dirname}/src/features`).join("|")})/`,
   message: "A feature reaches another feature only through a route.",
 };
 

@@ -1,8 +1,10 @@
 import { format } from "date-fns/format";
 
 import type { TimeOfDay } from "../../models/Alarm";
-import type { EpochDay } from "../../models/EpochDay";
+import { DAYS_PER_WEEK, type EpochDay } from "../../models/EpochDay";
 import { i18n } from "../i18n/i18n";
+import { toLocalDateTime } from "./localTime";
+import { getToday, type Moment } from "./Moment";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "./units";
 
 export interface TimeParts {
@@ -13,7 +15,7 @@ export interface TimeParts {
 }
 
 /** The keys of `time.datePatterns`, whose values are date-fns patterns. */
-type DateStyle = "weekday" | "weekdayLong" | "dayOfMonth" | "short" | "long";
+type DateStyle = "weekday" | "weekdayInitial" | "weekdayLong" | "dayOfMonth" | "short" | "long";
 
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, "0");
@@ -40,8 +42,37 @@ export function toCalendarDate(epochDay: EpochDay): Date {
   return new Date(1970, 0, 1 + epochDay, 12);
 }
 
+/** The inverse of `toCalendarDate`, for any time of that day. */
+export function fromCalendarDate(date: Date): EpochDay {
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
+
 export function formatDate(epochDay: EpochDay, style: DateStyle): string {
   return format(toCalendarDate(epochDay), i18n.t(`time.datePatterns.${style}`));
+}
+
+/** True if a weekday alone would be read as a date in the coming week. */
+export function isWeekdayAmbiguous(epochDay: EpochDay, moment: Moment): boolean {
+  return epochDay - getToday(moment) >= DAYS_PER_WEEK;
+}
+
+/** "Tue", or "Tue 19 Jan" if the weekday alone is ambiguous. */
+export function formatDay(epochDay: EpochDay, moment: Moment): string {
+  return formatDate(epochDay, isWeekdayAmbiguous(epochDay, moment) ? "short" : "weekday");
+}
+
+/** "Tue 06:30", or "Tue 19 Jan, 06:30" if `needsDate` or the weekday alone is ambiguous. */
+export function formatOccurrence(
+  instantMs: number,
+  moment: Moment,
+  is24Hour: boolean,
+  needsDate: boolean,
+): string {
+  const local = toLocalDateTime(instantMs, moment.timeZone);
+  const time = formatTimeOfDay(local, is24Hour);
+  return needsDate || isWeekdayAmbiguous(local.epochDay, moment)
+    ? i18n.t("time.dateAndTime", { date: formatDate(local.epochDay, "short"), time })
+    : i18n.t("time.weekdayAndTime", { weekday: formatDate(local.epochDay, "weekday"), time });
 }
 
 /** Rounds down: "in 3 d 7 h 12 m", "in 2 h 0 m", "in 12 m", "in 45 s". */

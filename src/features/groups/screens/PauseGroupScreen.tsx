@@ -1,0 +1,112 @@
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { alarmTableAtom, groupTableAtom, is24HourAtom } from "../../../atoms/snapshotAtoms";
+import { useMoment } from "../../../atoms/useMoment";
+import { AppText } from "../../../components/AppText";
+import { FieldError } from "../../../components/FieldError";
+import { FormButtons } from "../../../components/FormButtons";
+import { RadioRow } from "../../../components/RadioRow";
+import { ScreenFrame } from "../../../components/ScreenFrame";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { SectionCard } from "../../../components/SectionCard";
+import { TitleBar } from "../../../components/TitleBar";
+import { useSubmitCommand } from "../../../components/toast/useSubmitCommand";
+import { formatValidationError } from "../../../core/i18n/formatValidationError";
+import { formatDate, formatOccurrence } from "../../../core/time/format";
+import { getToday } from "../../../core/time/Moment";
+import { getGroup, listGroupAlarms } from "../../../models/AppData";
+import type { ScreenProps } from "../../../navigation/routes";
+import { spacing } from "../../../theme/spacing";
+import { MonthCalendar } from "../components/MonthCalendar";
+import { getFirstRingMs, getPausePresets } from "../pausePreview";
+
+export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup">) {
+  const { groupId } = route.params;
+  const { t } = useTranslation();
+  const submitCommand = useSubmitCommand();
+  const moment = useMoment();
+  const is24Hour = useAtomValue(is24HourAtom);
+  const groups = useAtomValue(groupTableAtom);
+  const alarms = listGroupAlarms({ alarms: useAtomValue(alarmTableAtom) }, groupId);
+  // The titles describe the group as it was when the screen opened.
+  const [group] = useState(() => getGroup({ groups }, groupId));
+  const today = getToday(moment);
+  const presets = getPausePresets(today);
+  const [resumeDay, setResumeDay] = useState(group.resumeDay ?? presets.nextMonday);
+
+  const isValid = resumeDay > today;
+  const firstRingMs = getFirstRingMs(alarms, { ...group, enabled: false, resumeDay }, moment);
+  const result =
+    firstRingMs === null
+      ? t("groups.pause.noAlarms", { date: formatDate(resumeDay, "short") })
+      : t("groups.pause.nextRing", {
+          occurrence: formatOccurrence(firstRingMs, moment, is24Hour, true),
+        });
+  // On a Monday both presets are the same date.
+  const presetKeys =
+    presets.nextMonday === presets.inAWeek
+      ? (["nextMonday"] as const)
+      : (["nextMonday", "inAWeek"] as const);
+
+  function handleConfirm(): void {
+    submitCommand(async (runtime) => {
+      await runtime.pauseGroup(groupId, resumeDay);
+      navigation.popTo("Home");
+    });
+  }
+
+  const footer = (
+    <>
+      <View aria-live="polite" style={styles.result}>
+        {isValid ? (
+          <AppText variant="bodyStrong" style={styles.centered}>
+            {result}
+          </AppText>
+        ) : (
+          <FieldError message={formatValidationError("dateNotInFuture")} style={styles.centered} />
+        )}
+      </View>
+      <FormButtons
+        confirmLabel={t(group.enabled ? "groups.pause.pause" : "groups.pause.setDate")}
+        isConfirmDisabled={!isValid}
+        onConfirm={handleConfirm}
+        onCancel={() => navigation.goBack()}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame footer={footer}>
+      <TitleBar
+        title={t(group.enabled ? "groups.pause.pauseTitle" : "groups.pause.turnOnTitle")}
+        onBack={() => navigation.goBack()}
+      />
+      <ScrollContent>
+        <AppText color="onSurfaceVariant" style={styles.explanation}>
+          {t("groups.pause.explanation", { group: group.name })}
+        </AppText>
+        <SectionCard>
+          {presetKeys.map((key) => (
+            <RadioRow
+              key={key}
+              label={t(`groups.pause.${key}`)}
+              detail={formatDate(presets[key], "short")}
+              isSelected={resumeDay === presets[key]}
+              onPress={() => setResumeDay(presets[key])}
+            />
+          ))}
+        </SectionCard>
+        <MonthCalendar selectedDay={resumeDay} onSelect={setResumeDay} />
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { marginHorizontal: spacing.md },
+  result: { width: "100%", paddingBottom: spacing.sm },
+  centered: { textAlign: "center" },
+});

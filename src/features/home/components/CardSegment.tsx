@@ -1,0 +1,42 @@
+import { memo } from "react";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+
+import { MOTION_DURATION_MS, radius, spacing } from "../../../theme/spacing";
+import { createThemedStyles } from "../../../theme/themes";
+import type { HomeItem } from "../homeItems";
+import { AlarmRow } from "./AlarmRow";
+import { EmptyGroupRow } from "./EmptyGroupRow";
+import { GroupRow } from "./GroupRow";
+
+const ENTERING = FadeIn.duration(MOTION_DURATION_MS);
+const EXITING = FadeOut.duration(MOTION_DURATION_MS);
+
+export const CardSegment = memo(function CardSegmentView({ type, id, isLast }: HomeItem) {
+  const styles = useStyles();
+  return (
+    <Animated.View
+      entering={ENTERING}
+      exiting={EXITING}
+      style={[
+        styles.segment,
+        type === "group" ? styles.first : styles.divided,
+        isLast && styles.last,
+      ]}
+    >
+      {type === "group" && <GroupRow groupId={id} />}
+      {type === "alarm" && <AlarmRow alarmId={id} />}
+      {type === "emptyGroup" && <EmptyGroupRow groupId={id} />}
+    </Animated.View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  segment: { backgroundColor: colors.surface, overflow: "hidden" },
+  first: {
+    marginTop: spacing.md,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Menu } from "react-native-paper";
+
+import { IconAction } from "../../../components/IconAction";
+import type { AppNavigation } from "../../../navigation/routes";
+import { radius } from "../../../theme/spacing";
+
+export function OverflowMenu() {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleSelect(route: "WeekAhead" | "Settings"): void {
+    setIsOpen(false);
+    navigation.navigate(route);
+  }
+
+  return (
+    <Menu
+      visible={isOpen}
+      onDismiss={() => setIsOpen(false)}
+      overlayAccessibilityLabel={t("common.close")}
+      anchorPosition="bottom"
+      contentStyle={styles.menu}
+      anchor={
+        <IconAction
+          icon="dots-vertical"
+          accessibilityLabel={t("home.menu")}
+          onPress={() => setIsOpen(true)}
+        />
+      }
+    >
+      <View role="menu">
+        <Menu.Item
+          leadingIcon="calendar-week-outline"
+          title={t("week.title")}
+          onPress={() => handleSelect("WeekAhead")}
+        />
+        <Menu.Item
+          leadingIcon="cog-outline"
+          title={t("settings.title")}
+          onPress={() => handleSelect("Settings")}
+        />
+      </View>
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { borderRadius: radius.tile },
+});

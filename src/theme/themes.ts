@@ -1,0 +1,59 @@
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  useTheme,
+} from "react-native-paper";
+
+import { type Colors, darkColors, lightColors } from "./colors";
+import { fontFamilies, typography } from "./typography";
+
+type AppTheme = MD3Theme & { colors: Colors };
+
+const paperFonts = configureFonts({
+  config: { fontFamily: fontFamilies.regular, fontWeight: "normal", letterSpacing: 0 },
+});
+
+function createTheme(base: MD3Theme, colors: Colors): AppTheme {
+  const { dialog } = colors;
+  return {
+    ...base,
+    fonts: {
+      ...paperFonts,
+      labelLarge: { ...paperFonts.labelLarge, fontFamily: fontFamilies.medium },
+      bodySmall: { ...paperFonts.bodySmall, ...typography.secondary },
+    },
+    colors: {
+      ...base.colors,
+      ...colors,
+      onBackground: colors.onSurface,
+      secondaryContainer: colors.primaryContainer,
+      onSecondaryContainer: colors.onPrimaryContainer,
+      tertiaryContainer: colors.primaryContainer,
+      onTertiaryContainer: colors.onPrimaryContainer,
+      elevation: { ...base.colors.elevation, level1: dialog, level2: dialog, level3: dialog },
+    },
+  };
+}
+
+export const appThemes = {
+  light: createTheme(MD3LightTheme, lightColors),
+  dark: createTheme(MD3DarkTheme, darkColors),
+};
+
+export function useColors(): Colors {
+  return useTheme<AppTheme>().colors;
+}
+
+/** Builds a stylesheet once for each theme, and returns the hook that selects the current one. */
+export function createThemedStyles<T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  defineStyles: (colors: Colors) => T,
+): () => T {
+  const lightStyles = StyleSheet.create(defineStyles(lightColors));
+  const darkStyles = StyleSheet.create(defineStyles(darkColors));
+  return function useStyles() {
+    return useTheme().dark ? darkStyles : lightStyles;
+  };
+}
