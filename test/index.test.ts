@@ -105,7 +105,7 @@ describe("a delivery to a killed app", () => {
 });
 
 it("rings for a delivery while the app is in the foreground", async () => {
-  const [{ notification }] = device.notifee.state.triggers.values();
+  const { notification } = device.notifee.getNextTrigger();
   jest.setSystemTime(OCCURRENCE_MS);
 
   const event = { type: NOTIFEE_EVENT.delivered, detail: { notification } };
@@ -116,7 +116,7 @@ it("rings for a delivery while the app is in the foreground", async () => {
 });
 
 it("stays silent and leaves no service or task for a delivery that is not due", async () => {
-  const [{ notification }] = device.notifee.state.triggers.values();
+  const { notification } = device.notifee.getNextTrigger();
 
   await sendEvent(NOTIFEE_EVENT.delivered, notification);
   await jest.advanceTimersByTimeAsync(1000);

@@ -2,7 +2,7 @@ import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
-export const PROJECT_ROOT = path.resolve(__dirname, "../..");
+const PROJECT_ROOT = path.resolve(__dirname, "../..");
 export const NODE_MODULES = path.join(PROJECT_ROOT, "node_modules");
 export const APP_SOURCE_DIRECTORY = path.join(PROJECT_ROOT, "android/app/src");
 

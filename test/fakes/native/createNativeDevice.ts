@@ -1,5 +1,6 @@
 import type * as ReactNative from "react-native";
 
+import type { Spec } from "../../../src/core/platform/android/specs/NativeAlarmSystem";
 import type { Services } from "../../../src/core/platform/services";
 import { createInMemoryConnection } from "../createInMemoryConnection";
 import { createNativeNotifee } from "./createNativeNotifee";
@@ -48,7 +49,7 @@ export async function createNativeDevice({ apiLevel = 36 } = {}) {
     async openFullScreenPermissionPage() {},
     async raiseAlarmVolume() {},
     async restoreAlarmVolume() {},
-  });
+  } satisfies Spec);
   const localize = recordCalls(callLog, "localize", {
     getTimeZone: (): string => "UTC",
     uses24HourClock: (): boolean => true,

@@ -42,6 +42,14 @@ export function createNativeNotifee(callLog: string[], startHeadlessTask: StartH
     sendEvent(NOTIFEE_EVENT.delivered, notification);
   }
 
+  function getNextTrigger() {
+    const [next] = [...state.triggers.values()].sort(
+      (left, right) => left.trigger.timestamp - right.trigger.timestamp,
+    );
+    if (!next) throw new Error("state.triggers is empty");
+    return next;
+  }
+
   const methods = recordCalls(callLog, "notifee", {
     async createChannels(channels: AndroidChannel[]) {
       const isNew = ({ id }: AndroidChannel) => state.channels.every((other) => other.id !== id);
@@ -76,15 +84,13 @@ export function createNativeNotifee(callLog: string[], startHeadlessTask: StartH
     ...methods,
     state,
     eventName: EVENT_TASK_KEY,
+    getNextTrigger,
     postNotification,
     sendEvent,
 
     /** Fires the trigger with the earliest timestamp, at that time. Returns its notification. */
     fireNextTrigger(): Notification {
-      const [next] = [...state.triggers.values()].sort(
-        (left, right) => left.trigger.timestamp - right.trigger.timestamp,
-      );
-      if (!next) throw new Error("state.triggers is empty");
+      const next = getNextTrigger();
       jest.setSystemTime(next.trigger.timestamp);
       state.triggers.delete(String(next.notification.id));
       displayNotification(next.notification);

@@ -6,7 +6,7 @@ import type { AudioPlayer, Logger, PlaybackRequest } from "../services";
 import NativeAlarmSystem from "./specs/NativeAlarmSystem";
 
 /** react-native-sound never calls back after some load failures. */
-export const LOAD_TIMEOUT_MS = 10 * SECOND_MS;
+const LOAD_TIMEOUT_MS = 10 * SECOND_MS;
 
 const LOOP_FOREVER = -1;
 

@@ -9,7 +9,7 @@ import { buildServiceNotification } from "./notifications";
  * Notifee does not report when its service has stopped, and a start that overtakes the stop is
  * lost. So the next start waits this long.
  */
-export const SERVICE_SHUTDOWN_MS = 500;
+const SERVICE_SHUTDOWN_MS = 500;
 
 export type ForegroundService = Pick<RingingHost, "startService" | "stopService">;
 
