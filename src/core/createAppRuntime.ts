@@ -25,10 +25,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const store = createDataStore(repository);
   const fallbackAlarm = createFallbackAlarm(services);
   const playback = createPlayback(services, {
-    onToneAudible() {
-      void attempt("postponing the fallback deadline", () => fallbackAlarm.postponeDeadline());
-      void attempt("stopping the fallback alarm", () => ringingHost.stopFallbackAlarm());
-    },
+    onToneAudible: () => void attempt("postponing the fallback alarm", fallbackAlarm.confirmTone),
     onPreviewChange: (previewRingtoneId) => snapshots.publish({ previewRingtoneId }),
   });
   const queue = createRingQueue(services, playback, fallbackAlarm, snapshots);
@@ -84,9 +81,11 @@ export function createAppRuntime(services: Services): AppRuntime {
       return reconcile(ring);
     },
     handleSystemEvent: () =>
-      enqueue(() => {
+      enqueue(async () => {
         reconciler.requestRearm();
-        return reconciler.reconcile(null);
+        await reconciler.reconcile(null);
+        // The fallback deadline is a wall-clock time, which a change of the clock invalidates.
+        playback.runHeartbeat();
       }),
     async dismissRing(ringId) {
       await queue.dismiss(ringId);

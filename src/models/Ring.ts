@@ -1,5 +1,6 @@
 import { type Alarm, type AlarmFields, hasSameSchedule } from "./Alarm";
 import { NO_REPEAT } from "./RepeatDays";
+import { compareIsoStrings } from "./text";
 
 /**
  * One occurrence of an alarm, with a copy of everything that ringing needs. It is both the payload
@@ -20,7 +21,15 @@ export function compareRings(left: Ring, right: Ring): number {
   return (
     left.occurrenceMs - right.occurrenceMs ||
     left.groupSortOrder - right.groupSortOrder ||
-    Date.parse(left.alarmCreatedAt) - Date.parse(right.alarmCreatedAt)
+    compareIsoStrings(left.alarmCreatedAt, right.alarmCreatedAt)
+  );
+}
+
+/** One occurrence can have several ids: each rescheduling gives its trigger a new one. */
+export function includesOccurrence(rings: readonly Ring[], ring: Ring): boolean {
+  return rings.some(
+    ({ id, alarmId, occurrenceMs }) =>
+      id === ring.id || (alarmId === ring.alarmId && occurrenceMs === ring.occurrenceMs),
   );
 }
 

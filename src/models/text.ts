@@ -10,3 +10,9 @@ export function normalizeText(text: string): string {
 export function countCodePoints(text: string): number {
   return [...text].length;
 }
+
+/** Orders results of `Date.toISOString` by time, without parsing them. */
+export function compareIsoStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}

@@ -1,8 +1,12 @@
 import { type AppData, getAlarm, putAlarms } from "../../models/AppData";
+import { DAYS_PER_WEEK } from "../../models/EpochDay";
+import { NO_REPEAT } from "../../models/RepeatDays";
 import { isFinalRing, type Ring } from "../../models/Ring";
-import { type Moment, toIsoString } from "../time/Moment";
+import { toInstantMs } from "../time/localTime";
+import { getToday, type Moment, toIsoString } from "../time/Moment";
 import { HOUR_MS } from "../time/units";
 import { getDueMs, listIdsPlannedUntil, resolveRing } from "./plannedTriggers";
+import { parseTriggerId } from "./triggerId";
 
 /** From UTC−12 to UTC+14. */
 const MAX_ZONE_SHIFT_MS = 26 * HOUR_MS;
@@ -13,13 +17,34 @@ const MAX_ZONE_SHIFT_MS = 26 * HOUR_MS;
  */
 export function listDueRings(
   data: AppData,
-  { nowMs, timeZone }: Moment,
+  moment: Moment,
   plannedTimeZone: string | null,
 ): Ring[] {
+  const { nowMs, timeZone } = moment;
   const untilMs = timeZone === plannedTimeZone ? nowMs : nowMs + MAX_ZONE_SHIFT_MS;
   return listIdsPlannedUntil(data, untilMs)
     .filter((id) => getDueMs(data, id, timeZone) <= nowMs)
-    .map((id) => resolveRing(data, id, timeZone));
+    .map((id) => ({
+      ...resolveRing(data, id, timeZone),
+      occurrenceMs: getLatestDueMs(data, id, moment),
+    }));
+}
+
+/**
+ * A due id of a repeating alarm stands for the latest occurrence of its weekday. The id is weeks
+ * old if the phone was off, or if its successor could not be written.
+ */
+function getLatestDueMs(data: AppData, triggerId: string, moment: Moment): number {
+  const { alarmId, epochDay } = parseTriggerId(triggerId);
+  const alarm = getAlarm(data, alarmId);
+  const elapsedWeekCount =
+    alarm.repeatDays === NO_REPEAT ? 0 : Math.floor((getToday(moment) - epochDay) / DAYS_PER_WEEK);
+  for (let weekCount = elapsedWeekCount; weekCount > 0; weekCount--) {
+    const laterDay = epochDay + weekCount * DAYS_PER_WEEK;
+    const instantMs = toInstantMs(laterDay, alarm, moment.timeZone);
+    if (instantMs <= moment.nowMs && !alarm.skippedDays.includes(laterDay)) return instantMs;
+  }
+  return getDueMs(data, triggerId, moment.timeZone);
 }
 
 /** Removes `rings` from the `scheduledIds` of their alarms. */

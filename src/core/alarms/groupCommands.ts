@@ -48,10 +48,10 @@ export function pauseGroup(
   moment: Moment,
 ): AppData {
   const today = getToday(moment);
-  if (resumeDay <= today) {
+  if (!Number.isInteger(resumeDay) || resumeDay <= today) {
     throw new ValidationError(
       "dateNotInFuture",
-      `resumeDay ${resumeDay} is not after today, ${today}`,
+      `resumeDay ${resumeDay} is not a date after today, ${today}`,
     );
   }
   return updateGroup(data, groupId, { enabled: false, resumeDay });

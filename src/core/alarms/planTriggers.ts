@@ -13,30 +13,38 @@ import type { Group } from "../../models/Group";
 import { isFinalRing } from "../../models/Ring";
 import type { Moment } from "../time/Moment";
 import { getActiveSchedule, listNextOccurrences, type Occurrence } from "../time/occurrence";
+import type { Operation } from "./Operation";
 import { formatTriggerIdPrefix, parseTriggerId, replaceTriggerSuffix } from "./triggerId";
 
-interface PlanRequest extends Moment {
-  /** The alarms to plan. */
-  readonly alarmIds: Iterable<string>;
-  /** The alarms that keep none of their ids, because the payload of their triggers may differ. */
-  readonly touchedAlarmIds: ReadonlySet<string>;
-  /** The suffix of new ids. */
-  readonly suffix: string;
-}
-
-/** Returns `data` with the expected `scheduledIds` on the requested alarms. */
-export function planTriggers(data: AppData, request: PlanRequest): AppData {
+/** Returns `data` with the expected `scheduledIds` on `alarmIds`. An id that still holds is kept. */
+export function planTriggers(
+  data: AppData,
+  alarmIds: Iterable<string>,
+  operation: Operation,
+): AppData {
   const changedAlarms: Alarm[] = [];
-  for (const alarmId of request.alarmIds) {
+  for (const alarmId of alarmIds) {
     const alarm = getAlarm(data, alarmId);
-    const reusableIds = request.touchedAlarmIds.has(alarmId) ? [] : alarm.scheduledIds;
-    const scheduledIds = listExpectedOccurrences(data, alarm, request).map((occurrence) => {
+    const scheduledIds = listExpectedOccurrences(data, alarm, operation).map((occurrence) => {
       const prefix = formatTriggerIdPrefix(alarmId, occurrence);
-      return reusableIds.find((id) => id.startsWith(prefix)) ?? prefix + request.suffix;
+      return alarm.scheduledIds.find((id) => id.startsWith(prefix)) ?? prefix + operation.suffix;
     });
     if (!isEqual(scheduledIds, alarm.scheduledIds)) changedAlarms.push({ ...alarm, scheduledIds });
   }
   return putAlarms(data, changedAlarms);
+}
+
+/** Like `planTriggers`, but keeps no id, because the payload of the triggers may have changed. */
+export function planFreshTriggers(
+  data: AppData,
+  alarmIds: ReadonlySet<string>,
+  operation: Operation,
+): AppData {
+  const unscheduledAlarms = [...alarmIds]
+    .map((alarmId) => getAlarm(data, alarmId))
+    .filter((alarm) => alarm.scheduledIds.length > 0)
+    .map((alarm) => ({ ...alarm, scheduledIds: [] }));
+  return planTriggers(putAlarms(data, unscheduledAlarms), alarmIds, operation);
 }
 
 /** Returns `data` with `suffix` on each of `triggerIds`. */

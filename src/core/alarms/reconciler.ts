@@ -2,16 +2,17 @@ import type { Ring } from "../../models/Ring";
 import { createAttempt } from "../attempt";
 import type { Services } from "../platform/services";
 import type { FallbackAlarm } from "../ringing/fallbackAlarm";
-import { isLate } from "../ringing/missedRings";
 import { createRingCollector } from "../ringing/ringCollector";
 import type { RingQueue } from "../ringing/ringQueue";
+import { ringWithoutData } from "../ringing/ringWithoutData";
 import { syncNotifications } from "../ringing/syncNotifications";
 import type { SnapshotStore } from "../snapshotStore";
 import type { DataStore } from "../storage/dataStore";
 import { SchemaTooNewError } from "../storage/migrations";
 import type { Moment } from "../time/Moment";
 import type { Change } from "./createCommands";
-import { findNextRing, getDueMs, listExpectedIds } from "./plannedTriggers";
+import { createOperation, type Operation } from "./Operation";
+import { findNextRing, listExpectedIds } from "./plannedTriggers";
 import { getTriggerInstantMs } from "./triggerId";
 import { createTriggerSync } from "./triggerSync";
 
@@ -43,22 +44,23 @@ export function createReconciler(
   const collector = createRingCollector(services, store, queue);
 
   async function execute(change: Change): Promise<void> {
-    const moment = await collect();
+    const operation = await collect();
     try {
-      await triggers.commitChange(change, moment);
+      await triggers.commitChange(change, operation);
     } finally {
-      await completeOperation(moment);
+      await cleanUp(operation);
     }
   }
 
   async function reconcile(deliveredRing: Ring | null): Promise<void> {
     try {
-      const moment = await collect();
+      const operation = await collect();
       await attempt("reading the device settings", readDeviceSettings);
-      await completeOperation(moment);
+      await cleanUp(operation);
     } catch (error) {
       logger.logError("reading the alarms failed", error);
-      await ringWithoutData(deliveredRing);
+      await ringWithoutData(services, { collector, queue, fallbackAlarm }, deliveredRing);
+      await attempt("reading the device settings", readDeviceSettings);
       snapshots.publish({
         storageStatus: error instanceof SchemaTooNewError ? "tooNew" : "unreadable",
         nextRing: null,
@@ -67,31 +69,31 @@ export function createReconciler(
   }
 
   /** Comes first and commits alone, so that no change can delay or cancel a due alarm. */
-  async function collect(): Promise<Moment> {
-    triggers.beginOperation();
+  async function collect(): Promise<Operation> {
     await store.load();
-    const moment = { nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
-    await collector.collectFromData(moment, triggers.getPlannedTimeZone());
-    await updateFallbackTimes(moment);
+    triggers.beginOperation();
+    const operation = createOperation(services);
+    await collector.collectFromData(operation);
     await queue.updateLockScreen();
-    return moment;
+    await updateFallbackTimes();
+    await attempt("storing the ring queue", store.flush);
+    return operation;
   }
 
-  /** Follows a commit and a rollback alike. */
-  async function completeOperation(moment: Moment): Promise<void> {
-    const isPlanned = await attempt("planning the triggers", () =>
-      triggers.commitChange((data) => data, moment),
-    );
-    publishData(moment);
+  /** Follows a commit and a rollback alike. No step depends on the success of another. */
+  async function cleanUp(operation: Operation): Promise<void> {
+    publishData(operation);
     const results = [
-      isPlanned,
       // Before the cancellation: if the process dies between the two, the stale trigger still
       // starts a reconciliation before its fallback time.
-      await updateFallbackTimes(moment),
-      await attempt("cancelling triggers", () => triggers.cancelUnexpected()),
-      await attempt("re-arming triggers", () => triggers.rearmIfRequested(moment.timeZone)),
+      await updateFallbackTimes(),
+      await attempt("arming triggers", () => triggers.armExpected(operation)),
+      await attempt("storing the trigger ids", store.flush),
+      await attempt("cancelling triggers", triggers.cancelUnexpected),
       await attempt("updating notifications", cleanUpNotifications),
     ];
+    // Arming may have renewed ids.
+    publishData(operation);
     snapshots.publish({ isSchedulingFailing: results.includes(false) });
   }
 
@@ -109,10 +111,9 @@ export function createReconciler(
     snapshots.publish({ is24Hour, permissionGrants });
   }
 
-  function updateFallbackTimes({ timeZone }: Moment): Promise<boolean> {
-    const data = store.getData();
+  function updateFallbackTimes(): Promise<boolean> {
     return attempt("setting the fallback times", () =>
-      fallbackAlarm.setOccurrences(listExpectedIds(data).map((id) => getDueMs(data, id, timeZone))),
+      fallbackAlarm.setOccurrences(listExpectedIds(store.getData()).map(getTriggerInstantMs)),
     );
   }
 
@@ -125,23 +126,6 @@ export function createReconciler(
     if (isFallbackSounding && queue.getEntries().length === 0) {
       await ringingHost.stopFallbackAlarm();
     }
-  }
-
-  /** The notifications replace the database, and the scheduler's list replaces `scheduledIds`. */
-  async function ringWithoutData(deliveredRing: Ring | null): Promise<void> {
-    await collector.collectFromNotifications(deliveredRing);
-    await queue.updateLockScreen();
-    await attempt("reading the device settings", readDeviceSettings);
-    await attempt("setting the fallback times", async () =>
-      fallbackAlarm.setOccurrences([...(await triggers.listIds())].map(getTriggerInstantMs)),
-    );
-    await attempt("updating notifications", async () => {
-      // The notification of a trigger that fired during this operation belongs to the next one.
-      const notifications = (await scheduler.listAlarmNotifications()).filter(
-        ({ ring }) => ring !== null && (queue.has(ring.id) || isLate(ring, clock.getNowMs())),
-      );
-      await syncNotifications(scheduler, notifications, queue.getEntries());
-    });
   }
 
   function publishData({ nowMs, timeZone }: Moment): void {

@@ -8,6 +8,8 @@ import type { Occurrence } from "../time/occurrence";
 
 const SEPARATOR = "_";
 const INSTANT_DIGIT_COUNT = 14;
+const SUFFIX_LENGTH = 8;
+const SUFFIX_RADIX = 36;
 
 interface TriggerIdParts extends Occurrence {
   readonly alarmId: string;
@@ -27,6 +29,12 @@ export function parseTriggerId(triggerId: string): TriggerIdParts {
 
 export function getTriggerInstantMs(triggerId: string): number {
   return Number(triggerId.slice(0, INSTANT_DIGIT_COUNT));
+}
+
+/** Converts a random `fraction` in [0, 1) to a suffix of fixed length. */
+export function createTriggerSuffix(fraction: number): string {
+  const value = Math.floor(fraction * SUFFIX_RADIX ** SUFFIX_LENGTH);
+  return value.toString(SUFFIX_RADIX).padStart(SUFFIX_LENGTH, "0");
 }
 
 export function replaceTriggerSuffix(triggerId: string, suffix: string): string {

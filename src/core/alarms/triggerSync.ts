@@ -1,34 +1,26 @@
 import type { AppData } from "../../models/AppData";
 import type { Services } from "../platform/services";
 import type { DataStore } from "../storage/dataStore";
-import type { Moment } from "../time/Moment";
 import type { Change } from "./createCommands";
-import { listExpectedIds, resolveRing } from "./plannedTriggers";
-import { listAffectedAlarmIds, planTriggers, renewTriggerIds } from "./planTriggers";
-import { getTriggerInstantMs } from "./triggerId";
+import type { Operation } from "./Operation";
+import { ARMED_TRIGGER_LIMIT, listExpectedIds, resolveRing } from "./plannedTriggers";
+import { listAffectedAlarmIds, planFreshTriggers, renewTriggerIds } from "./planTriggers";
+import { getTriggerInstantMs, parseTriggerId } from "./triggerId";
 
-/** Keeps the scheduler's triggers equal to those that the database expects. */
+/** Keeps the scheduler's triggers equal to those that the data expects. */
 export interface TriggerSync {
   /** Discards the cached trigger list: triggers fire between operations. */
   beginOperation(): void;
-  /** The zone of the last committed plan in this process. */
-  getPlannedTimeZone(): string | null;
-  /** Applies `change`, plans the triggers and creates the new ones, all in one transaction. */
-  commitChange(change: Change, moment: Moment): Promise<void>;
-  /** Cancels the listed triggers that the committed data does not expect. */
+  /** Applies `change` and creates fresh triggers for the alarms it touches, in one transaction. */
+  commitChange(change: Change, operation: Operation): Promise<void>;
+  /** Creates the expected triggers that are not listed, or all of them if a re-arm is requested. */
+  armExpected(operation: Operation): Promise<void>;
+  /** Cancels the listed triggers that the data does not expect. */
   cancelUnexpected(): Promise<void>;
   requestRearm(): void;
-  /** Arms the listed triggers again, once per process and after each `requestRearm`. */
-  rearmIfRequested(timeZone: string): Promise<void>;
-  /** Lists the ids that the scheduler holds. */
-  listIds(): Promise<ReadonlySet<string>>;
 }
 
-export function createTriggerSync(
-  { scheduler, clock, random }: Services,
-  store: DataStore,
-): TriggerSync {
-  let lastPlan: (Moment & { readonly data: AppData }) | null = null;
+export function createTriggerSync({ scheduler, clock }: Services, store: DataStore): TriggerSync {
   let cachedIds: Set<string> | null = null;
   const createdIds = new Set<string>();
   // A force-stop disarms the triggers without removing them from the list.
@@ -39,47 +31,51 @@ export function createTriggerSync(
     return cachedIds;
   }
 
-  /** The last plan holds for unaffected alarms unless the zone changed or the clock moved back. */
-  function listOutdatedAlarmIds(data: AppData, moment: Moment): Iterable<string> {
-    return lastPlan?.timeZone === moment.timeZone && lastPlan.nowMs <= moment.nowMs
-      ? listAffectedAlarmIds(lastPlan.data, data)
-      : data.alarms.keys();
-  }
-
-  /** A trigger whose time has passed during this operation is due, not missing. */
-  function listMissingIds(data: AppData, listedIds: ReadonlySet<string>): string[] {
+  /** A trigger whose time has passed during this operation is due, and is not created. */
+  function listFutureIds(data: AppData): string[] {
     const nowMs = clock.getNowMs();
-    return listExpectedIds(data).filter(
-      (id) => !listedIds.has(id) && getTriggerInstantMs(id) > nowMs,
-    );
+    return listExpectedIds(data).filter((id) => getTriggerInstantMs(id) > nowMs);
   }
 
-  async function commitChange(change: Change, moment: Moment): Promise<void> {
-    const changedData = change(store.getData(), moment);
-    // Triggers that an interrupted operation left behind count towards Android's limit.
-    await cancelUnexpected();
+  async function createTriggers(data: AppData, ids: string[], timeZone: string): Promise<void> {
+    if (ids.length === 0) return;
     const listedIds = await listIds();
-
-    const suffix = random.getFraction().toString(36).slice(2, 10);
-    const plannedData = planTriggers(changedData, {
-      ...moment,
-      alarmIds: listOutdatedAlarmIds(changedData, moment),
-      touchedAlarmIds: listAffectedAlarmIds(store.getData(), changedData),
-      suffix,
-    });
-    // An older id that the scheduler does not list may have fired or been cancelled.
-    const usedIds = listMissingIds(plannedData, listedIds).filter((id) => !id.endsWith(suffix));
-    const data = renewTriggerIds(plannedData, usedIds, suffix);
-
-    await store.commit(data, async () => {
-      for (const id of listMissingIds(data, listedIds)) {
-        // Recorded first: a call that rejects may still have created the trigger.
+    // Old triggers normally stay until the new ones exist, but they count towards Android's limit.
+    if (listedIds.size > ARMED_TRIGGER_LIMIT) await cancelUnexpected();
+    try {
+      for (const id of ids) {
         listedIds.add(id);
+        await scheduler.createTrigger(resolveRing(data, id, timeZone));
         createdIds.add(id);
-        await scheduler.createTrigger(resolveRing(data, id, moment.timeZone));
       }
-    });
-    lastPlan = { ...moment, data };
+    } catch (error) {
+      // The call may or may not have created its trigger, so the id counts as listed but not armed.
+      isRearmRequested = true;
+      throw error;
+    }
+  }
+
+  async function commitChange(change: Change, operation: Operation): Promise<void> {
+    const changedData = change(store.getData(), operation);
+    const touchedAlarmIds = listAffectedAlarmIds(store.getData(), changedData);
+    const data = planFreshTriggers(changedData, touchedAlarmIds, operation);
+    const ids = listFutureIds(data).filter((id) => touchedAlarmIds.has(parseTriggerId(id).alarmId));
+    await store.commit(data, () => createTriggers(data, ids, operation.timeZone));
+  }
+
+  async function armExpected({ suffix, timeZone }: Operation): Promise<void> {
+    const listedIds = await listIds();
+    // An older id that the scheduler does not list may have fired or been cancelled.
+    const usedIds = listFutureIds(store.getData()).filter(
+      (id) => !listedIds.has(id) && !id.endsWith(suffix),
+    );
+    const data = renewTriggerIds(store.getData(), usedIds, suffix);
+    store.record(data);
+
+    const armedIds = isRearmRequested ? createdIds : listedIds;
+    const unarmedIds = listFutureIds(data).filter((id) => !armedIds.has(id));
+    await createTriggers(data, unarmedIds, timeZone);
+    isRearmRequested = false;
   }
 
   async function cancelUnexpected(): Promise<void> {
@@ -91,29 +87,16 @@ export function createTriggerSync(
     unexpectedIds.forEach((id) => listedIds.delete(id));
   }
 
-  async function rearmIfRequested(timeZone: string): Promise<void> {
-    if (!isRearmRequested) return;
-    const listedIds = await listIds();
-    const data = store.getData();
-    for (const id of listExpectedIds(data)) {
-      if (!listedIds.has(id) || createdIds.has(id)) continue;
-      await scheduler.createTrigger(resolveRing(data, id, timeZone));
-    }
-    isRearmRequested = false;
-  }
-
   return {
     beginOperation() {
       cachedIds = null;
       createdIds.clear();
     },
-    getPlannedTimeZone: () => lastPlan?.timeZone ?? null,
     commitChange,
+    armExpected,
     cancelUnexpected,
     requestRearm() {
       isRearmRequested = true;
     },
-    rearmIfRequested,
-    listIds,
   };
 }

@@ -3,6 +3,7 @@ import { type AppData, getGroup } from "../../models/AppData";
 import { DAYS_PER_WEEK, type EpochDay } from "../../models/EpochDay";
 import type { Group } from "../../models/Group";
 import { NO_REPEAT } from "../../models/RepeatDays";
+import { compareIsoStrings } from "../../models/text";
 import { getToday, type Moment } from "../time/Moment";
 import {
   getActiveSchedule,
@@ -31,8 +32,8 @@ export function listWeekAhead(data: Pick<AppData, "groups" | "alarms">, moment: 
     entries: [] as WeekEntry[],
   }));
   // Each day's sort is stable, so this order breaks its ties.
-  const alarms = [...data.alarms.values()].sort(
-    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  const alarms = [...data.alarms.values()].sort((a, b) =>
+    compareIsoStrings(a.createdAt, b.createdAt),
   );
 
   for (const alarm of alarms) {

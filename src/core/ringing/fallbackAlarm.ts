@@ -11,6 +11,8 @@ export interface FallbackAlarm {
   setOccurrences(occurrencesMs: readonly number[]): Promise<void>;
   /** Moves the deadline of the ring queue to FALLBACK_DELAY_MS from now. */
   postponeDeadline(): Promise<void>;
+  /** Postpones the deadline, and stops a sounding fallback alarm once that deadline is stored. */
+  confirmTone(): Promise<void>;
   clearDeadline(): Promise<void>;
   /** Makes the next call send the times even if they are unchanged. */
   requestResend(): void;
@@ -20,11 +22,9 @@ export function createFallbackAlarm({ ringingHost, clock }: Services): FallbackA
   let occurrenceTimesMs: readonly number[] | null = null;
   let deadlineMs: number | null = null;
   let sentTimesMs: readonly number[] | null = null;
+  let isStopRequested = false;
 
-  async function sendTimes(): Promise<void> {
-    // Sending only the deadline would erase the occurrences that an earlier process stored.
-    if (occurrenceTimesMs === null) return;
-    const timesMs = deadlineMs === null ? occurrenceTimesMs : [deadlineMs, ...occurrenceTimesMs];
+  async function sendTimes(timesMs: readonly number[]): Promise<void> {
     if (isEqual(timesMs, sentTimesMs)) return;
     sentTimesMs = timesMs;
     try {
@@ -35,18 +35,34 @@ export function createFallbackAlarm({ ringingHost, clock }: Services): FallbackA
     }
   }
 
+  async function updateHost(): Promise<void> {
+    // Sending only the deadline would erase the occurrences that an earlier process stored.
+    if (occurrenceTimesMs === null) return;
+    await sendTimes(deadlineMs === null ? occurrenceTimesMs : [deadlineMs, ...occurrenceTimesMs]);
+    // Last, because a process that died between a stop and the deadline would leave silence.
+    if (!isStopRequested) return;
+    isStopRequested = false;
+    await ringingHost.stopFallbackAlarm();
+  }
+
+  function postponeDeadline(): Promise<void> {
+    deadlineMs = clock.getNowMs() + FALLBACK_DELAY_MS;
+    return updateHost();
+  }
+
   return {
     setOccurrences(occurrencesMs) {
       occurrenceTimesMs = [...new Set(occurrencesMs)].map((timeMs) => timeMs + FALLBACK_DELAY_MS);
-      return sendTimes();
+      return updateHost();
     },
-    postponeDeadline() {
-      deadlineMs = clock.getNowMs() + FALLBACK_DELAY_MS;
-      return sendTimes();
+    postponeDeadline,
+    confirmTone() {
+      isStopRequested = true;
+      return postponeDeadline();
     },
     clearDeadline() {
       deadlineMs = null;
-      return sendTimes();
+      return updateHost();
     },
     requestResend() {
       sentTimesMs = null;

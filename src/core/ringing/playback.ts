@@ -16,6 +16,8 @@ interface PlaybackListeners {
 export interface Playback {
   /** Plays `ring` in place of whatever is playing, or nothing if it is null. */
   setRing(ring: Ring | null): void;
+  /** Runs the next heartbeat now. Does nothing unless a ring is set. */
+  runHeartbeat(): void;
   startPreview(ringtoneId: number, volume: number, onError: () => void): void;
   stopPreview(): void;
 }
@@ -24,7 +26,7 @@ export function createPlayback(
   { audio, vibrator, clock, logger }: Services,
   listeners: PlaybackListeners,
 ): Playback {
-  let isRinging = false;
+  let currentRing: Ring | null = null;
   let isTonePlaying = false;
   let isPreviewing = false;
   let cancelHeartbeat: (() => void) | null = null;
@@ -44,10 +46,12 @@ export function createPlayback(
     });
   }
 
-  function runHeartbeat(ring: Ring): void {
-    cancelHeartbeat = clock.startTimer(HEARTBEAT_INTERVAL_MS, () => runHeartbeat(ring));
+  function runHeartbeat(): void {
+    if (!currentRing) return;
+    cancelHeartbeat?.();
+    cancelHeartbeat = clock.startTimer(HEARTBEAT_INTERVAL_MS, runHeartbeat);
     // Android stops a vibration when the screen turns off.
-    if (ring.vibrate) vibrator.start();
+    if (currentRing.vibrate) vibrator.start();
     if (isTonePlaying) {
       audio.reassertVolume();
       listeners.onToneAudible();
@@ -56,16 +60,16 @@ export function createPlayback(
 
   function setRing(ring: Ring | null): void {
     stopPreview();
-    if (isRinging) {
+    if (currentRing) {
       cancelHeartbeat?.();
       audio.stop();
       vibrator.stop();
     }
-    isRinging = ring !== null;
+    currentRing = ring;
     isTonePlaying = false;
     if (!ring) return;
 
-    runHeartbeat(ring);
+    runHeartbeat();
     playTone(ring, {
       onStart() {
         isTonePlaying = true;
@@ -78,7 +82,7 @@ export function createPlayback(
   }
 
   function startPreview(ringtoneId: number, volume: number, onError: () => void): void {
-    if (isRinging) return;
+    if (currentRing) return;
     isPreviewing = true;
     listeners.onPreviewChange(ringtoneId);
     playTone(
@@ -100,5 +104,5 @@ export function createPlayback(
     listeners.onPreviewChange(null);
   }
 
-  return { setRing, startPreview, stopPreview };
+  return { setRing, runHeartbeat, startPreview, stopPreview };
 }

@@ -1,7 +1,9 @@
 import { createTable } from "../../models/AppData";
-import { compareRings, type Ring } from "../../models/Ring";
+import { compareRings, includesOccurrence, type Ring } from "../../models/Ring";
 import { listDueRings, switchOffOneTimeAlarms, unscheduleRings } from "../alarms/dueRings";
 import { expireDates } from "../alarms/expireDates";
+import type { Operation } from "../alarms/Operation";
+import { listAffectedAlarmIds, planTriggers } from "../alarms/planTriggers";
 import { createAttempt } from "../attempt";
 import type { AlarmNotification, Services } from "../platform/services";
 import type { DataStore } from "../storage/dataStore";
@@ -11,8 +13,11 @@ import type { RingQueue } from "./ringQueue";
 
 /** Moves occurrences into the ring queue, or reports them as missed. */
 export interface RingCollector {
-  /** Queues what is due or was stored by an earlier process, and records the queue. */
-  collectFromData(moment: Moment, plannedTimeZone: string | null): Promise<void>;
+  /**
+   * Queues what is due or was stored by an earlier process. Records the queue, and the occurrences
+   * that follow as `scheduledIds`.
+   */
+  collectFromData(operation: Operation): Promise<void>;
   /** Queues `deliveredRing` and the rings of the displayed notifications. */
   collectFromNotifications(deliveredRing: Ring | null): Promise<void>;
 }
@@ -23,6 +28,7 @@ export function createRingCollector(
   queue: RingQueue,
 ): RingCollector {
   const attempt = createAttempt(logger);
+  let lastPlan: Moment | null = null;
 
   async function listNotifications(): Promise<AlarmNotification[]> {
     try {
@@ -44,7 +50,7 @@ export function createRingCollector(
 
   /** Queues the new rings among `rings`. Resolves with those that were missed instead. */
   async function admitRings(rings: Ring[], nowMs: number): Promise<Ring[]> {
-    const newRings = rings.filter((ring) => !queue.has(ring.id));
+    const newRings = rings.filter((ring) => !queue.has(ring));
     const missedRings = await selectMissedRings(newRings, nowMs);
     const missedIds = new Set(missedRings.map((ring) => ring.id));
     queue.add(newRings.filter((ring) => !missedIds.has(ring.id)));
@@ -54,30 +60,41 @@ export function createRingCollector(
     return missedRings;
   }
 
-  return {
-    async collectFromData(moment, plannedTimeZone) {
-      const data = store.getData();
-      const dueRings = listDueRings(data, moment, plannedTimeZone);
-      const storedRings = [...data.pendingRings.values()];
-      const missedRings = await admitRings([...storedRings, ...dueRings], moment.nowMs);
+  async function collectFromData(operation: Operation): Promise<void> {
+    const data = store.getData();
+    const dueRings = listDueRings(data, operation, lastPlan?.timeZone ?? null);
+    const storedRings = [...data.pendingRings.values()];
+    const missedRings = await admitRings(
+      [...storedRings, ...dueRings.filter((ring) => !includesOccurrence(storedRings, ring))],
+      operation.nowMs,
+    );
 
-      const finishedRings = [...missedRings, ...queue.takeDismissed()];
-      const collected = switchOffOneTimeAlarms(
-        unscheduleRings(data, dueRings),
-        finishedRings,
-        moment,
-      );
-      const next = {
-        ...expireDates(collected, getToday(moment)),
-        pendingRings: createTable(queue.getEntries()),
-      };
-      await attempt("storing the ring queue", () => store.record(next));
-    },
+    const finishedRings = [...missedRings, ...queue.takeDismissed()];
+    const collectedData = switchOffOneTimeAlarms(
+      unscheduleRings(data, dueRings),
+      finishedRings,
+      operation,
+    );
+    const nextData = {
+      ...expireDates(collectedData, getToday(operation)),
+      pendingRings: createTable(queue.getEntries()),
+    };
+    // The last plan holds for unaffected alarms unless the zone changed or the clock moved back.
+    const outdatedAlarmIds =
+      lastPlan?.timeZone === operation.timeZone && lastPlan.nowMs <= operation.nowMs
+        ? listAffectedAlarmIds(data, nextData)
+        : nextData.alarms.keys();
+    store.record(planTriggers(nextData, outdatedAlarmIds, operation));
+    lastPlan = operation;
+  }
 
-    async collectFromNotifications(deliveredRing) {
-      const notifiedRings = (await listNotifications()).map(({ ring }) => ring);
-      const rings = [deliveredRing, ...notifiedRings].filter((ring) => ring !== null);
-      await admitRings([...createTable(rings).values()], clock.getNowMs());
-    },
-  };
+  async function collectFromNotifications(deliveredRing: Ring | null): Promise<void> {
+    const rings = deliveredRing ? [deliveredRing] : [];
+    for (const { ring } of await listNotifications()) {
+      if (ring && !includesOccurrence(rings, ring)) rings.push(ring);
+    }
+    await admitRings(rings, clock.getNowMs());
+  }
+
+  return { collectFromData, collectFromNotifications };
 }

@@ -1,4 +1,4 @@
-import { compareRings, type Ring } from "../../models/Ring";
+import { compareRings, includesOccurrence, type Ring } from "../../models/Ring";
 import { createAttempt } from "../attempt";
 import type { Services } from "../platform/services";
 import type { SnapshotStore } from "../snapshotStore";
@@ -9,8 +9,8 @@ import type { Playback } from "./playback";
 export interface RingQueue {
   /** The first entry is ringing. */
   getEntries(): readonly Ring[];
-  /** True if the ring is queued, or dismissed and not yet returned by `takeDismissed`. */
-  has(ringId: string): boolean;
+  /** True if the occurrence is queued, or dismissed and not yet returned by `takeDismissed`. */
+  has(ring: Ring): boolean;
   /** Queues `rings` behind the one that is ringing, and starts the sound if none is. */
   add(rings: readonly Ring[]): void;
   /** Stops the sound before it returns its promise. Does nothing unless `ringId` is ringing. */
@@ -69,7 +69,7 @@ export function createRingQueue(
 
   return {
     getEntries: () => entries,
-    has: (ringId) => [...entries, ...dismissedRings].some((ring) => ring.id === ringId),
+    has: (ring) => includesOccurrence(entries, ring) || includesOccurrence(dismissedRings, ring),
     add,
     dismiss,
     takeDismissed: () => dismissedRings.splice(0),

@@ -9,10 +9,12 @@ export interface DataStore {
   /** Makes `next` the data only if the write and `beforeCommit` both succeed. */
   commit(next: AppData, beforeCommit: () => Promise<void>): Promise<void>;
   /**
-   * Makes `next` the data even if the write fails; the next successful write then includes it.
-   * For what has already happened, such as an alarm firing or being dismissed.
+   * Makes `next` the data without writing it; the next successful write includes it. For what no
+   * failure can undo, such as an alarm firing or being dismissed.
    */
-  record(next: AppData): Promise<void>;
+  record(next: AppData): void;
+  /** Writes what was recorded. Makes no database call if nothing was. */
+  flush(): Promise<void>;
 }
 
 export function createDataStore(repository: Repository): DataStore {
@@ -34,10 +36,13 @@ export function createDataStore(repository: Repository): DataStore {
       storedData = currentData = next;
     },
 
-    async record(next) {
+    record(next) {
       currentData = next;
-      await repository.save(storedData, next);
-      storedData = next;
+    },
+
+    async flush() {
+      await repository.save(storedData, currentData);
+      storedData = currentData;
     },
   };
 }
