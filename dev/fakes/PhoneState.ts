@@ -29,7 +29,7 @@ export interface PhoneState {
 }
 
 export const ALL_GRANTED = { notifications: true, exactAlarms: true, fullScreen: true } as const;
-export const NONE_GRANTED = {
+const NONE_GRANTED = {
   notifications: false,
   exactAlarms: false,
   fullScreen: false,

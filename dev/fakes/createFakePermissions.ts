@@ -2,7 +2,7 @@ import type { Permissions } from "../../src/core/platform/services";
 import type { PermissionKind } from "../../src/models/Permission";
 import type { PhoneState } from "./PhoneState";
 
-export interface PermissionCall {
+interface PermissionCall {
   readonly method: "request" | "openSettings";
   readonly kind: PermissionKind;
 }

@@ -10,7 +10,7 @@ import {
   type Trigger,
 } from "./PhoneState";
 
-export type SchedulerCall =
+type SchedulerCall =
   | { readonly method: "createTrigger"; readonly ring: Ring }
   | { readonly method: "cancelTriggers"; readonly triggerIds: readonly string[] };
 

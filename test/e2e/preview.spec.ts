@@ -89,6 +89,26 @@ test.describe("in a wide window", () => {
     await expect(panel.getSwitch("Fail the next write")).not.toBeChecked();
   });
 
+  test("a database that fails to open restarts the app into its error", async ({ page }) => {
+    const panel = await openPanel(page);
+
+    await panel.getSwitch("Fail to open the database").click();
+
+    await expect(panel.app.getByText("Can’t open your alarms")).toBeVisible();
+  });
+
+  test("restarting the app discards its open screen", async ({ page, device }) => {
+    await device.runCommand("createGroup", "Work");
+    const panel = await openPanel(page);
+    await panel.app.getByRole("button", { name: "New group" }).click();
+    await expect(panel.app.getByRole("textbox")).toBeVisible();
+
+    await panel.getButton("Restart app").click();
+
+    await expect(panel.app.getByRole("textbox")).toBeHidden();
+    await expect(panel.app.getByText("Work", { exact: true })).toBeVisible();
+  });
+
   test("a reset deletes the data", async ({ page, device }) => {
     await device.loadSampleData();
     const panel = await openPanel(page);

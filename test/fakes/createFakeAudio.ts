@@ -1,8 +1,8 @@
 import type { AudioPlayer, PlaybackRequest } from "../../src/core/platform/services";
 
-export type Sound = Pick<PlaybackRequest, "assetFile" | "gain">;
+type Sound = Pick<PlaybackRequest, "assetFile" | "gain">;
 
-export type AudioCall =
+type AudioCall =
   ({ readonly method: "play" } & Sound) | { readonly method: "stop" | "reassertVolume" };
 
 /** What happens to a later `play`: it starts, waits for `finishLoading`, or fails. */
