@@ -31,7 +31,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const queue = createRingQueue(services, playback, fallbackAlarm, snapshots);
   const reconciler = createReconciler(services, { store, queue, fallbackAlarm, snapshots });
   const runSerially = pLimit(1);
-  let cancelTimer: (() => void) | null = null;
+  let stopTimer: (() => void) | null = null;
 
   function enqueue<T>(operation: () => Promise<T>): Promise<T> {
     return runSerially(async () => {
@@ -53,11 +53,11 @@ export function createAppRuntime(services: Services): AppRuntime {
   }
 
   function restartTimer(): void {
-    cancelTimer?.();
+    stopTimer?.();
     const snapshot = snapshots.getSnapshot();
     if (snapshot.storageStatus !== "ready") return;
     const delayMs = getNextReconciliationMs(snapshot) - clock.getNowMs();
-    cancelTimer = clock.startTimer(Math.max(0, delayMs), () => void reconcile());
+    stopTimer = clock.startTimer(Math.max(0, delayMs), () => void reconcile());
   }
 
   return {

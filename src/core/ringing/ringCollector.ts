@@ -43,9 +43,10 @@ export function createRingCollector(
     const lateRings = rings.filter((ring) => isLate(ring, nowMs));
     if (lateRings.length === 0 || queue.getEntries().length > 0) return [];
     const notifications = await listNotifications();
-    return lateRings
-      .filter((ring) => !notifications.some((notification) => isAlertingFor(notification, ring)))
-      .sort(compareRings);
+    const { pendingRings } = store.getData();
+    const isAlerting = (ring: Ring): boolean =>
+      notifications.some((shown) => isAlertingFor(shown, ring, pendingRings.has(ring.id)));
+    return lateRings.filter((ring) => !isAlerting(ring)).sort(compareRings);
   }
 
   /** Queues the new rings among `rings`. Resolves with those that were missed instead. */
