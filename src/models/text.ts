@@ -1,9 +1,16 @@
 /** Whitespace, control characters, zero-width spaces and unpaired surrogates. */
 const SEPARATOR_RUN = /[\s\p{Cc}\p{Cs}\u200B\u2060]+/gu;
 
-/** Returns `text` composed (NFC) and trimmed, with each run of separators as one space. */
+/** Direction marks, joiners and fillers have a meaning only next to visible characters. */
+const INVISIBLE_TEXT = /^[ \p{Default_Ignorable_Code_Point}]*$/u;
+
+/**
+ * Returns `text` composed (NFC) and trimmed, with each run of separators as one space. The result
+ * is empty if no character of `text` is visible.
+ */
 export function normalizeText(text: string): string {
-  return text.normalize("NFC").replace(SEPARATOR_RUN, " ").trim();
+  const normalized = text.normalize("NFC").replace(SEPARATOR_RUN, " ").trim();
+  return INVISIBLE_TEXT.test(normalized) ? "" : normalized;
 }
 
 /** Counts as SQLite's `length()` does; `String.length` counts UTF-16 code units. */
