@@ -74,6 +74,7 @@ export function createFaultInjector(clock: FakeClock, onFault: (type: Fault["typ
     takeFault,
     wrapService,
     armFault: (fault: Fault) => armedFaults.set(fault.type, fault),
+    disarmFault: (type: Fault["type"]) => armedFaults.delete(type),
     clearFaults: () => armedFaults.clear(),
   };
 }
