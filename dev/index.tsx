@@ -3,9 +3,11 @@ import type { ReactNode } from "react";
 import { createRoot } from "react-dom/client";
 
 import { createRootComponent } from "../src/app/createRootComponent";
+import type { AppRuntime } from "../src/core/AppRuntime";
 import { acquireDatabaseLock } from "./device/acquireDatabaseLock";
 import { createPreviewDevice } from "./device/createPreviewDevice";
 import { loadFonts } from "./loadFonts";
+import { useColorSchemeSetting } from "./panel/colorSchemeSetting";
 import { FramedPreview } from "./panel/FramedPreview";
 import { PanelDrawer } from "./panel/PanelDrawer";
 
@@ -16,13 +18,18 @@ function renderOutsideApp(content: ReactNode): void {
   createRoot(document.body.appendChild(document.createElement("div"))).render(content);
 }
 
+function renderApp(runtime: AppRuntime): void {
+  const Root = createRootComponent(runtime);
+  registerRootComponent(function PreviewRoot() {
+    return <Root colorScheme={useColorSchemeSetting()} />;
+  });
+}
+
 async function startApp(url: URL): Promise<void> {
   await acquireDatabaseLock(() => {
     window.previewDevice = "waitingForDatabase";
   });
-  const device = await createPreviewDevice((runtime) =>
-    registerRootComponent(createRootComponent(runtime)),
-  );
+  const device = await createPreviewDevice(renderApp);
   window.previewDevice = device;
 
   if (url.searchParams.get("launch") === "manual") {

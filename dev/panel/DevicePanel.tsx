@@ -11,16 +11,14 @@ import { PanelNotices } from "./PanelNotices";
 import { PermissionsCard } from "./PermissionsCard";
 import { ThemeCard } from "./ThemeCard";
 import { TriggersCard } from "./TriggersCard";
-import type { ColorSchemeSetting } from "./useColorSchemeSetting";
 import type { DeviceConnection } from "./useDeviceConnection";
 
 interface DevicePanelProps {
   readonly connection: DeviceConnection;
-  readonly colorSchemeSetting: ColorSchemeSetting | null;
   readonly headerAction?: ReactNode;
 }
 
-export function DevicePanel({ connection, colorSchemeSetting, headerAction }: DevicePanelProps) {
+export function DevicePanel({ connection, headerAction }: DevicePanelProps) {
   const { status, isWaitingForDatabase, runAction } = connection;
 
   return (
@@ -41,7 +39,7 @@ export function DevicePanel({ connection, colorSchemeSetting, headerAction }: De
             <AlarmsCard status={status} onAction={runAction} />
             <OutputCard status={status} />
             <TriggersCard status={status} />
-            <ThemeCard setting={colorSchemeSetting} />
+            <ThemeCard />
           </div>
           <div className="column">
             <ClockCard status={status} onAction={runAction} />

@@ -4,20 +4,20 @@ import { DevicePanel } from "./DevicePanel";
 import { formatInstant } from "./formatInstant";
 import { PanelIcon } from "./PanelIcon";
 import { THEME_VARIABLES } from "./themeVariables";
-import { useColorSchemeSetting } from "./useColorSchemeSetting";
+import { useColorSchemeSetting } from "./colorSchemeSetting";
 import { useDeviceConnection } from "./useDeviceConnection";
 
 /**
  * The iframe gives the app a window of its own, so window dimensions and modals behave as on a
- * phone. Its `prefers-color-scheme` follows the `color-scheme` that the element inherits.
+ * phone.
  */
 export function FramedPreview() {
   const connection = useDeviceConnection();
-  const setting = useColorSchemeSetting();
+  const colorScheme = useColorSchemeSetting();
   const { status } = connection;
 
   return (
-    <div className="preview stage" style={{ ...THEME_VARIABLES, colorScheme: setting.colorScheme }}>
+    <div className="preview stage" style={{ ...THEME_VARIABLES, colorScheme }}>
       <main className="phone">
         <div className="status-bar" aria-hidden>
           <span>{status && formatInstant(status.nowMs, status).time}</span>
@@ -31,7 +31,7 @@ export function FramedPreview() {
         <iframe title="Wakerota" src="/?panel=hidden" allow="autoplay" />
       </main>
       <aside aria-label="Device panel">
-        <DevicePanel connection={connection} colorSchemeSetting={setting} />
+        <DevicePanel connection={connection} />
       </aside>
     </div>
   );

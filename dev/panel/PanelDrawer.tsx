@@ -2,6 +2,7 @@ import "./drawer.css";
 
 import { useRef, useState } from "react";
 
+import { useColorSchemeSetting } from "./colorSchemeSetting";
 import { DevicePanel } from "./DevicePanel";
 import { PanelIcon } from "./PanelIcon";
 import { PanelNotices } from "./PanelNotices";
@@ -11,6 +12,7 @@ import { useDeviceConnection } from "./useDeviceConnection";
 /** The panel of a phone-sized window: a tab in the app's side margin that opens a sheet. */
 export function PanelDrawer() {
   const connection = useDeviceConnection();
+  const colorScheme = useColorSchemeSetting();
   const dialogRef = useRef<HTMLDialogElement>(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -30,7 +32,11 @@ export function PanelDrawer() {
   );
 
   return (
-    <aside className="preview drawer" style={THEME_VARIABLES} aria-label="Preview tools">
+    <aside
+      className="preview drawer"
+      style={{ ...THEME_VARIABLES, colorScheme }}
+      aria-label="Preview tools"
+    >
       <button
         className="edge-tab"
         aria-label="Open device panel"
@@ -39,13 +45,7 @@ export function PanelDrawer() {
       />
       {!isOpen && <PanelNotices connection={connection} />}
       <dialog ref={dialogRef} aria-label="Device panel" onClose={() => setIsOpen(false)}>
-        {isOpen && (
-          <DevicePanel
-            connection={connection}
-            colorSchemeSetting={null}
-            headerAction={closeButton}
-          />
-        )}
+        {isOpen && <DevicePanel connection={connection} headerAction={closeButton} />}
       </dialog>
     </aside>
   );

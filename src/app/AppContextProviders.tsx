@@ -9,7 +9,9 @@ import { Icon, type IconName } from "../components/Icon";
 import { i18n } from "../core/i18n/i18n";
 import { appThemes } from "../theme/themes";
 
-interface AppContextProvidersProps {
+export interface AppContextProvidersProps {
+  /** Replaces the system's colour scheme. */
+  readonly colorScheme?: "light" | "dark";
   readonly children: ReactNode;
 }
 
@@ -17,8 +19,9 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
   icon: ({ name, color, size }) => <Icon name={name as IconName} color={color} size={size} />,
 };
 
-export function AppContextProviders({ children }: AppContextProvidersProps) {
-  const isDark = useColorScheme() === "dark";
+export function AppContextProviders({ colorScheme, children }: AppContextProvidersProps) {
+  const systemScheme = useColorScheme();
+  const isDark = (colorScheme ?? systemScheme) === "dark";
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -11,7 +11,7 @@ export interface DialogCardProps {
   readonly actions: ReactNode;
   /** Lets `children` reach the edges of the card. */
   readonly isFullBleed?: boolean;
-  /** Sizes the card to `children` instead of to a line of text. */
+  /** For landscape: a wider card, with no title to take up its height. */
   readonly isWide?: boolean;
 }
 
@@ -21,9 +21,11 @@ export function DialogCard({ title, children, actions, isFullBleed, isWide }: Di
   return (
     <View style={[styles.card, isWide && styles.wide]}>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroll}>
-        <AppText role="heading" variant="headline" style={styles.title}>
-          {title}
-        </AppText>
+        {!isWide && (
+          <AppText role="heading" variant="headline" style={styles.title}>
+            {title}
+          </AppText>
+        )}
         <View style={!isFullBleed && styles.content}>{children}</View>
       </ScrollView>
       <View style={styles.actions}>{actions}</View>
@@ -41,7 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.dialog,
     overflow: "hidden",
   },
-  wide: { maxWidth: 600 },
+  wide: { maxWidth: 600, paddingTop: spacing.lg },
   scroll: { flexGrow: 0 },
   title: { padding: spacing.lg, paddingBottom: spacing.md },
   content: { paddingHorizontal: spacing.lg },

@@ -1,9 +1,11 @@
 import { useAtomValue } from "jotai";
+import { useWindowDimensions } from "react-native";
 import Modal from "react-native-modal";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { isRingingAtom } from "../atoms/snapshotAtoms";
 import { MOTION_DURATION_MS, spacing } from "../theme/spacing";
+import { useWindowShape } from "../theme/useWindowShape";
 import { Backdrop } from "./Backdrop";
 import { DialogCard, type DialogCardProps } from "./DialogCard";
 
@@ -14,7 +16,8 @@ interface ModalDialogProps extends DialogCardProps {
 /** A dialog that is open while it is mounted. */
 export function ModalDialog({ onDismiss, ...cardProps }: ModalDialogProps) {
   const isRinging = useAtomValue(isRingingAtom);
-  const frame = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
+  const { isNarrow } = useWindowShape();
   const insets = useSafeAreaInsets();
   // A modal is a window of its own, which would cover the Ringing screen.
   if (isRinging) return null;
@@ -28,12 +31,12 @@ export function ModalDialog({ onDismiss, ...cardProps }: ModalDialogProps) {
       backdropTransitionInTiming={MOTION_DURATION_MS}
       backdropOpacity={1}
       customBackdrop={<Backdrop onPress={onDismiss} />}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       onBackButtonPress={onDismiss}
       style={{
-        marginHorizontal: spacing.base,
+        marginHorizontal: isNarrow ? spacing.sm : spacing.base,
         marginTop: insets.top + spacing.sm,
         marginBottom: insets.bottom + spacing.sm,
       }}

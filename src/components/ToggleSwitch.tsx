@@ -10,9 +10,16 @@ interface ToggleSwitchProps {
   /** The switch moves at once, and follows `value` again when the returned promise resolves. */
   readonly onChange: (value: boolean) => Promise<void> | void;
   readonly isDimmed?: boolean;
+  readonly disabled?: boolean;
 }
 
-export function ToggleSwitch({ value, accessibilityLabel, onChange, isDimmed }: ToggleSwitchProps) {
+export function ToggleSwitch({
+  value,
+  accessibilityLabel,
+  onChange,
+  isDimmed,
+  disabled,
+}: ToggleSwitchProps) {
   const [pendingChange, setPendingChange] = useState<{ value: boolean } | null>(null);
   const isOn = pendingChange?.value ?? value;
 
@@ -28,6 +35,7 @@ export function ToggleSwitch({ value, accessibilityLabel, onChange, isDimmed }: 
       role="switch"
       aria-label={accessibilityLabel}
       aria-checked={isOn}
+      disabled={disabled}
       onPress={() => void handlePress()}
       style={styles.target}
     >

@@ -1,11 +1,5 @@
 import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme, useTheme } from "react-native-paper";
 
 import { type Colors, darkColors, lightColors } from "./colors";
 import { fontFamilies, typography } from "./typography";
@@ -16,31 +10,41 @@ const paperFonts = configureFonts({
   config: { fontFamily: fontFamilies.regular, fontWeight: "normal", letterSpacing: 0 },
 });
 
-function createTheme(base: MD3Theme, colors: Colors): AppTheme {
+/** Importing `MD3DarkTheme` would bundle all of Paper, because its Babel plugin cannot map that name. */
+function createTheme(colors: Colors, isDark: boolean): AppTheme {
   const { dialog } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
+    roundness: 8,
     fonts: {
       ...paperFonts,
       labelLarge: { ...paperFonts.labelLarge, fontFamily: fontFamilies.medium },
       bodySmall: { ...paperFonts.bodySmall, ...typography.secondary },
     },
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...colors,
+      surfaceDisabled: colors.surfaceVariant,
+      onSurfaceDisabled: colors.outline,
       onBackground: colors.onSurface,
       secondaryContainer: colors.primaryContainer,
       onSecondaryContainer: colors.onPrimaryContainer,
       tertiaryContainer: colors.primaryContainer,
       onTertiaryContainer: colors.onPrimaryContainer,
-      elevation: { ...base.colors.elevation, level1: dialog, level2: dialog, level3: dialog },
+      elevation: {
+        ...DefaultTheme.colors.elevation,
+        level1: dialog,
+        level2: dialog,
+        level3: dialog,
+      },
     },
   };
 }
 
 export const appThemes = {
-  light: createTheme(MD3LightTheme, lightColors),
-  dark: createTheme(MD3DarkTheme, darkColors),
+  light: createTheme(lightColors, false),
+  dark: createTheme(darkColors, true),
 };
 
 export function useColors(): Colors {

@@ -28,7 +28,7 @@ export const typography = {
   ringingTime: defineNumerals(fontFamilies.light, 104, 116),
   compactRingingTime: defineNumerals(fontFamilies.light, 64, 74),
   editorTime: defineNumerals(fontFamilies.regular, 60, 76),
-  headerTime: defineNumerals(fontFamilies.regular, 48, 56),
+  headerTime: { ...defineNumerals(fontFamilies.regular, 48, 56), letterSpacing: -1 },
   narrowHeaderTime: defineNumerals(fontFamilies.regular, 40, 56),
   rowTime: defineNumerals(fontFamilies.regular, 36, 44),
   smallTime: defineNumerals(fontFamilies.regular, 24, 30),

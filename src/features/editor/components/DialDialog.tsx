@@ -5,6 +5,7 @@ import { TimePicker } from "react-native-paper-dates";
 
 import { AppButton } from "../../../components/AppButton";
 import { ModalDialog } from "../../../components/ModalDialog";
+import { PickerTheme } from "../../../components/PickerTheme";
 import type { TimeOfDay } from "../../../models/Alarm";
 import { useWindowShape } from "../../../theme/useWindowShape";
 
@@ -39,19 +40,21 @@ export function DialDialog({ initialTime, is24Hour, onConfirm, onCancel }: DialD
       }
     >
       <View style={styles.picker}>
-        <TimePicker
-          inputType="picker"
-          use24HourClock={is24Hour}
-          hours={time.hour}
-          minutes={time.minute}
-          focused={focusedPart}
-          onFocusInput={setFocusedPart}
-          onChange={({ hours, minutes, focused }) => {
-            // The library reports midnight as 24 from its AM/PM control.
-            setTime({ hour: hours % 24, minute: minutes });
-            if (focused) setFocusedPart(focused);
-          }}
-        />
+        <PickerTheme>
+          <TimePicker
+            inputType="picker"
+            use24HourClock={is24Hour}
+            hours={time.hour}
+            minutes={time.minute}
+            focused={focusedPart}
+            onFocusInput={setFocusedPart}
+            onChange={({ hours, minutes, focused }) => {
+              // The library's hour field accepts 24.
+              setTime({ hour: hours % 24, minute: minutes });
+              if (focused) setFocusedPart(focused);
+            }}
+          />
+        </PickerTheme>
       </View>
     </ModalDialog>
   );

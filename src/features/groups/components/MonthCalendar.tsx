@@ -1,16 +1,20 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Calendar, en, registerTranslation } from "react-native-paper-dates";
 
+import { PickerTheme } from "../../../components/PickerTheme";
 import { i18n } from "../../../core/i18n/i18n";
 import { fromCalendarDate, toCalendarDate } from "../../../core/time/format";
 import type { EpochDay } from "../../../models/EpochDay";
-import { radius } from "../../../theme/spacing";
+import { radius, spacing } from "../../../theme/spacing";
 import { createThemedStyles } from "../../../theme/themes";
 
 interface MonthCalendarProps {
   readonly selectedDay: EpochDay;
   readonly onSelect: (epochDay: EpochDay) => void;
 }
+
+/** Seven days of a fixed size, and the margins of the screen. */
+const MIN_INSET_WIDTH = 7 * 46 + 2 * spacing.base;
 
 registerTranslation(i18n.language, {
   ...en,
@@ -20,15 +24,18 @@ registerTranslation(i18n.language, {
 
 export function MonthCalendar({ selectedDay, onSelect }: MonthCalendarProps) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
-    <View style={styles.card}>
-      <Calendar
-        mode="single"
-        locale={i18n.language}
-        startWeekOnMonday
-        date={toCalendarDate(selectedDay)}
-        onChange={({ date }) => date && onSelect(fromCalendarDate(date))}
-      />
+    <View style={[styles.card, width < MIN_INSET_WIDTH && styles.fullBleed]}>
+      <PickerTheme>
+        <Calendar
+          mode="single"
+          locale={i18n.language}
+          startWeekOnMonday
+          date={toCalendarDate(selectedDay)}
+          onChange={({ date }) => date && onSelect(fromCalendarDate(date))}
+        />
+      </PickerTheme>
     </View>
   );
 }
@@ -41,4 +48,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: "hidden",
     backgroundColor: colors.dialog,
   },
+  fullBleed: { marginHorizontal: -spacing.base, borderRadius: 0 },
 }));

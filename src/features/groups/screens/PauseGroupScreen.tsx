@@ -20,13 +20,17 @@ import { getToday } from "../../../core/time/Moment";
 import { getGroup, listGroupAlarms } from "../../../models/AppData";
 import type { ScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme/spacing";
+import { useWindowShape } from "../../../theme/useWindowShape";
 import { MonthCalendar } from "../components/MonthCalendar";
 import { getFirstRingMs, getPausePresets } from "../pausePreview";
+
+const PRESET_KEYS = ["nextMonday", "inAWeek"] as const;
 
 export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup">) {
   const { groupId } = route.params;
   const { t } = useTranslation();
   const submitCommand = useSubmitCommand();
+  const { isLandscape } = useWindowShape();
   const moment = useMoment();
   const is24Hour = useAtomValue(is24HourAtom);
   const groups = useAtomValue(groupTableAtom);
@@ -36,6 +40,8 @@ export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup"
   const today = getToday(moment);
   const presets = getPausePresets(today);
   const [resumeDay, setResumeDay] = useState(group.resumeDay ?? presets.nextMonday);
+  // On a Monday both presets are the same date.
+  const [presetKey, setPresetKey] = useState<(typeof PRESET_KEYS)[number]>("nextMonday");
 
   const isValid = resumeDay > today;
   const firstRingMs = getFirstRingMs(alarms, { ...group, enabled: false, resumeDay }, moment);
@@ -45,11 +51,6 @@ export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup"
       : t("groups.pause.nextRing", {
           occurrence: formatOccurrence(firstRingMs, moment, is24Hour, true),
         });
-  // On a Monday both presets are the same date.
-  const presetKeys =
-    presets.nextMonday === presets.inAWeek
-      ? (["nextMonday"] as const)
-      : (["nextMonday", "inAWeek"] as const);
 
   function handleConfirm(): void {
     submitCommand(async (runtime) => {
@@ -60,7 +61,7 @@ export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup"
 
   const footer = (
     <>
-      <View aria-live="polite" style={styles.result}>
+      <View aria-live="polite" style={isLandscape ? styles.inlineResult : styles.result}>
         {isValid ? (
           <AppText variant="bodyStrong" style={styles.centered}>
             {result}
@@ -89,13 +90,16 @@ export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup"
           {t("groups.pause.explanation", { group: group.name })}
         </AppText>
         <SectionCard>
-          {presetKeys.map((key) => (
+          {PRESET_KEYS.map((key) => (
             <RadioRow
               key={key}
               label={t(`groups.pause.${key}`)}
               detail={formatDate(presets[key], "short")}
-              isSelected={resumeDay === presets[key]}
-              onPress={() => setResumeDay(presets[key])}
+              isSelected={key === presetKey && resumeDay === presets[key]}
+              onPress={() => {
+                setPresetKey(key);
+                setResumeDay(presets[key]);
+              }}
             />
           ))}
         </SectionCard>
@@ -108,5 +112,6 @@ export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup"
 const styles = StyleSheet.create({
   explanation: { marginHorizontal: spacing.md },
   result: { width: "100%", paddingBottom: spacing.sm },
+  inlineResult: { flexGrow: 1, justifyContent: "center" },
   centered: { textAlign: "center" },
 });

@@ -62,44 +62,50 @@ export function AlarmRow({ alarmId }: AlarmRowProps) {
 
   return (
     <SwipeActions onCopy={handleCopy} onDelete={handleDelete} style={styles.row}>
-      <Touchable
-        role="button"
-        aria-label={description.filter(Boolean).join(", ")}
-        accessibilityHint={t("home.row.hint")}
-        accessibilityActions={[
-          { name: "copyAlarm", label: t("home.row.copyAction") },
-          { name: "deleteAlarm", label: t("common.delete") },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === "copyAlarm" ? handleCopy() : handleDelete()
-        }
-        onPress={() => navigation.navigate("AlarmEditor", { alarmId })}
-        style={styles.summary}
-      >
-        <View style={styles.text}>
-          <View style={styles.timeLine}>
-            <TimeText
-              time={alarm}
-              variant="rowTime"
-              style={isActive ? styles.time : styles.dimmedTime}
+      {(isDisplaced) => (
+        <>
+          <Touchable
+            role="button"
+            aria-label={description.filter(Boolean).join(", ")}
+            accessibilityHint={t("home.row.hint")}
+            accessibilityActions={[
+              { name: "copyAlarm", label: t("home.row.copyAction") },
+              { name: "deleteAlarm", label: t("common.delete") },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === "copyAlarm" ? handleCopy() : handleDelete()
+            }
+            onPress={() => navigation.navigate("AlarmEditor", { alarmId })}
+            disabled={isDisplaced}
+            style={styles.summary}
+          >
+            <View style={styles.text}>
+              <View style={styles.timeLine}>
+                <TimeText
+                  time={alarm}
+                  variant="rowTime"
+                  style={isActive ? styles.time : styles.dimmedTime}
+                />
+                {alarm.label !== null && <Text style={styles.label}>{alarm.label}</Text>}
+              </View>
+              <RepeatDayBadges repeatDays={alarm.repeatDays} isActive={isActive} />
+              {skipsText !== null && <Text style={styles.skips}>{skipsText}</Text>}
+            </View>
+            <Icon
+              name={DISMISS_METHOD_ICONS[alarm.dismissMethod]}
+              size={22}
+              color={colors.onSurfaceVariant}
             />
-            {alarm.label !== null && <Text style={styles.label}>{alarm.label}</Text>}
-          </View>
-          <RepeatDayBadges repeatDays={alarm.repeatDays} isActive={isActive} />
-          {skipsText !== null && <Text style={styles.skips}>{skipsText}</Text>}
-        </View>
-        <Icon
-          name={DISMISS_METHOD_ICONS[alarm.dismissMethod]}
-          size={22}
-          color={colors.onSurfaceVariant}
-        />
-      </Touchable>
-      <ToggleSwitch
-        value={alarm.enabled}
-        isDimmed={!isGroupOn}
-        accessibilityLabel={t("home.row.switch", { name })}
-        onChange={handleSwitch}
-      />
+          </Touchable>
+          <ToggleSwitch
+            value={alarm.enabled}
+            isDimmed={!isGroupOn}
+            disabled={isDisplaced}
+            accessibilityLabel={t("home.row.switch", { name })}
+            onChange={handleSwitch}
+          />
+        </>
+      )}
     </SwipeActions>
   );
 }

@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingStart: spacing.md,
   },
-  text: { flex: 1 },
+  // The text may use the empty margin of the options button.
+  text: { flex: 1, marginEnd: -spacing.base },
 });

@@ -43,7 +43,7 @@ export const HeaderSky = memo(function HeaderSkyView({ kind, hasScenery }: Heade
             </G>
           )}
           <G fill={stops[0]}>
-            <Path d="M150 136c40-30 90-34 135-24s60 0 73-12v36z" opacity={0.65} />
+            <Path d="M150 136c40-30 90-34 135-24s60 0 73-12v36z" opacity={0.88} />
             <Path d="M40 136c90-16 170-17 230-11s70 3 88-3v14z" />
           </G>
         </Svg>

@@ -19,36 +19,41 @@ export function OverflowMenu() {
   }
 
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
-      overlayAccessibilityLabel={t("common.close")}
-      anchorPosition="bottom"
-      contentStyle={styles.menu}
-      anchor={
-        <IconAction
-          icon="dots-vertical"
-          accessibilityLabel={t("home.menu")}
-          onPress={() => setIsOpen(true)}
-        />
-      }
-    >
-      <View role="menu">
-        <Menu.Item
-          leadingIcon="calendar-week-outline"
-          title={t("week.title")}
-          onPress={() => handleSelect("WeekAhead")}
-        />
-        <Menu.Item
-          leadingIcon="cog-outline"
-          title={t("settings.title")}
-          onPress={() => handleSelect("Settings")}
-        />
-      </View>
-    </Menu>
+    <View>
+      <IconAction
+        icon="dots-vertical"
+        accessibilityLabel={t("home.menu")}
+        onPress={() => setIsOpen(true)}
+      />
+      {/* A closed Menu still moves the focus to its anchor when it mounts. */}
+      {isOpen && (
+        <Menu
+          visible
+          onDismiss={() => setIsOpen(false)}
+          overlayAccessibilityLabel={t("common.close")}
+          contentStyle={styles.menu}
+          anchor={<View style={styles.anchor} />}
+        >
+          <View role="menu">
+            <Menu.Item
+              leadingIcon="calendar-week-outline"
+              title={t("week.title")}
+              onPress={() => handleSelect("WeekAhead")}
+            />
+            <Menu.Item
+              leadingIcon="cog-outline"
+              title={t("settings.title")}
+              onPress={() => handleSelect("Settings")}
+            />
+          </View>
+        </Menu>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Paper waits for an anchor with a size.
+  anchor: { height: 1, marginTop: -1 },
   menu: { borderRadius: radius.tile },
 });

@@ -16,7 +16,8 @@ interface SwipeActionsProps {
   readonly onCopy: () => void;
   readonly onDelete: () => void;
   readonly style: StyleProp<ViewStyle>;
-  readonly children: ReactNode;
+  /** Controls must be disabled while displaced, or the release that ends a swipe presses them. */
+  readonly children: (isDisplaced: boolean) => ReactNode;
 }
 
 const ACTIVATION_DISTANCE = 12;
@@ -50,7 +51,7 @@ export function SwipeActions({ onCopy, onDelete, style, children }: SwipeActions
       <View collapsable={false}>
         {isDisplaced && <SwipeReveal offset={offset} />}
         <Animated.View style={[style, isDisplaced && styles.displaced, movingStyle]}>
-          {children}
+          {children(isDisplaced)}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -58,6 +59,5 @@ export function SwipeActions({ onCopy, onDelete, style, children }: SwipeActions
 }
 
 const styles = StyleSheet.create({
-  // The release that ends a swipe must not also press the row.
-  displaced: { pointerEvents: "none", borderRadius: radius.tile, overflow: "hidden" },
+  displaced: { borderRadius: radius.tile, overflow: "hidden" },
 });

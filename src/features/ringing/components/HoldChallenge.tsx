@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: skyColors.sun,
   },
-  caption: { ...typography.body, fontSize: 18, textAlign: "center", color: skyColors.onSun },
+  caption: { ...typography.bodyStrong, textAlign: "center", color: skyColors.onSun },
 });

@@ -45,9 +45,8 @@ export function RingingClock({ label, detail, alarmTime, isCompact }: RingingClo
       <Text style={[isShort ? typography.subtitle : typography.headline, styles.primary]}>
         {label}
       </Text>
-      <Text style={[typography.body, styles.secondary]}>
-        {[detail, setFor].filter(Boolean).join(" · ")}
-      </Text>
+      <Text style={[typography.body, styles.secondary]}>{detail}</Text>
+      {setFor && <Text style={[typography.body, styles.secondary]}>{setFor}</Text>}
     </View>
   );
 }

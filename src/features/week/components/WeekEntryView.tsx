@@ -33,7 +33,7 @@ export function WeekEntryView({ entry }: WeekEntryViewProps) {
         <TimeText
           time={time}
           variant="smallTime"
-          style={[!is24Hour && styles.wideTime, isSkipped ? styles.skippedTime : styles.time]}
+          style={[isSkipped ? styles.skippedTime : styles.time]}
         />
         <View style={styles.text}>
           <AppText
@@ -75,13 +75,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
   },
   time: { color: colors.onSurface },
-  wideTime: { minWidth: 84 },
   skippedTime: {
     color: colors.onSurfaceVariant,
     fontFamily: fontFamilies.light,
     textDecorationLine: "line-through",
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   action: { minWidth: 76, alignItems: "flex-end" },
   once: { paddingHorizontal: spacing.md },
 }));
