@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   preset: "@react-native/jest-preset",
+  haste: { defaultPlatform: "android", platforms: ["android", "native"] },
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   resolver: "<rootDir>/test/setup/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],

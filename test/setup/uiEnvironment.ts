@@ -1,0 +1,19 @@
+// renderApp imports this file, so that tests which render nothing do not load the UI libraries.
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+setUpTests();
+
+beforeEach(() => {
+  // Microtasks and immediates stay real, because gestures and worklets are dispatched with them.
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.clearAllMocks();
+});
