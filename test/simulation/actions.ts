@@ -30,7 +30,7 @@ export type Action =
   | { readonly type: "open" | "dismiss" | "preview" | "kill" | "forceStop" | "clearFaults" }
   | { readonly type: "compareWeek" };
 
-export interface Step {
+interface Step {
   readonly action: Action;
   /** Armed before the action. It stays armed until a call reaches it. */
   readonly fault: Fault | null;

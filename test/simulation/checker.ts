@@ -28,8 +28,6 @@ type Disruption =
 /** Counts what the runs have covered, by name. */
 export type Statistics = Map<string, number>;
 
-export type Checker = ReturnType<typeof createChecker>;
-
 function getGuarantee(disruptions: readonly Disruption[]): Guarantee {
   // Storage never decides whether an alarm rings.
   const relevant = disruptions.filter((disruption) => disruption !== "write");
@@ -46,17 +44,17 @@ function getGuarantee(disruptions: readonly Disruption[]): Guarantee {
 /** Compares what `phone` does with `model`, each time the phone becomes idle. */
 export function createChecker(phone: SimulatedPhone, model: Model, statistics: Statistics) {
   const tracker = createOccurrenceTracker(model, phone.readClock());
-  /** Since the last reconciliation that no fault has hit. */
+  /** Since the last reconciliation without a fault. */
   let disruptions: Disruption[] = [];
   let wasFallbackSounding = false;
   const queuedKeys: string[] = [];
 
-  function count(name: string): void {
+  function incrementCount(name: string): void {
     statistics.set(name, (statistics.get(name) ?? 0) + 1);
   }
 
   function applyEvent(event: PhoneEvent, command: Command | undefined): void {
-    count(event.type === "fault" ? event.faultType : event.type);
+    incrementCount(event.type === "fault" ? event.faultType : event.type);
     switch (event.type) {
       case "fault":
         if (event.faultType === "latency" || event.faultType === "duplicateDelivery") return;
@@ -92,7 +90,7 @@ export function createChecker(phone: SimulatedPhone, model: Model, statistics: S
     }
 
     const isFallbackSounding = phone.ringingHost.isFallbackSounding();
-    if (isFallbackSounding && !wasFallbackSounding) count("fallbackSounded");
+    if (isFallbackSounding && !wasFallbackSounding) incrementCount("fallbackSounded");
     wasFallbackSounding = isFallbackSounding;
     const guarantee = getGuarantee(disruptions);
     assert(!isFallbackSounding || guarantee !== "ringsOnTime", "the fallback sounds with no fault");
@@ -110,8 +108,8 @@ export function createChecker(phone: SimulatedPhone, model: Model, statistics: S
     if (newDisruptions.length > 0) return;
 
     disruptions = [];
-    count("reconciliationChecked");
-    if (listScheduledIds(snapshot).length > WINDOW_SIZE) count("windowExceeded");
+    incrementCount("reconciliationChecked");
+    if (listScheduledIds(snapshot).length > WINDOW_SIZE) incrementCount("windowExceeded");
     tracker.assertNothingDue();
     assertTriggersArmed(phone, snapshot);
     assertOneSound(phone, snapshot);
@@ -121,14 +119,14 @@ export function createChecker(phone: SimulatedPhone, model: Model, statistics: S
 
   return {
     checkPhone,
-    count,
+    incrementCount,
     tracker,
     /** The time and alarm of every ring so far, in order. */
     queuedKeys,
     isDisrupted: () => disruptions.length > 0,
 
     recordDisruption(disruption: Disruption): void {
-      count(disruption);
+      incrementCount(disruption);
       disruptions.push(disruption);
     },
 

@@ -4,7 +4,7 @@ export interface Fault {
   readonly type: "death" | "latency" | "write" | "scheduler" | "lostDelivery" | "duplicateDelivery";
   /** The number of calls of its kind that pass first. */
   readonly callIndex: number;
-  /** Also hits every later call, until the faults are cleared. */
+  /** Also affects every later call, until the faults are cleared. */
   readonly isPersistent?: boolean;
   /** The scheduler rejects after it has done what was asked. */
   readonly takesEffect?: boolean;
@@ -14,19 +14,17 @@ export interface ProcessState {
   isDead: boolean;
 }
 
-/** The duration of a call that the "latency" fault hits. */
+/** The duration of a call that the "latency" fault affects. */
 export const LATENCY_MS = 2000;
 
 export class InjectedError extends Error {}
 
 type AsyncMethod = (...parameters: unknown[]) => Promise<unknown>;
 
-export type FaultInjector = ReturnType<typeof createFaultInjector>;
-
 export function createFaultInjector(clock: FakeClock, onFault: (type: Fault["type"]) => void) {
   const armedFaults = new Map<Fault["type"], Fault>();
 
-  /** Counts one call. Returns the fault of `type` if it hits that call. */
+  /** Counts one call. Returns the fault of `type` if it affects that call. */
   function takeFault(type: Fault["type"]): Fault | null {
     const fault = armedFaults.get(type);
     if (!fault) return null;
@@ -40,7 +38,7 @@ export function createFaultInjector(clock: FakeClock, onFault: (type: Fault["typ
   }
 
   /**
-   * Lets faults hit each method of `service`. No call of a dead process takes effect or settles.
+   * Injects faults into each method of `service`. No call of a dead process takes effect or settles.
    * `getFailureType` names the failure that a call with this first parameter can have.
    */
   function wrapService<T extends object>(

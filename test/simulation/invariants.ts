@@ -7,7 +7,7 @@ import type { Model } from "./model";
 import type { OccurrenceTracker } from "./occurrenceTracker";
 import type { SimulatedPhone } from "./simulatedPhone";
 
-/* What must hold after each reconciliation that no fault has hit. */
+/* What must hold after each reconciliation without a fault. */
 
 export const WINDOW_SIZE = 240;
 

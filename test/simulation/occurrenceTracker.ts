@@ -5,7 +5,7 @@ import { type ClockReading, MINUTE_MS } from "./calendar";
 import { LATENCY_MS } from "./faultInjector";
 import { hasSameTimeAndDays, listOccurrences, type Model, type ModelOccurrence } from "./model";
 
-/** What the app still owes an occurrence, given the faults since its last full reconciliation. */
+/** What is required for an occurrence, given the faults since its last full reconciliation. */
 export type Guarantee = "ringsOnTime" | "fallbackSounds" | "reportedLater";
 
 interface Entry extends ModelOccurrence {

@@ -14,7 +14,7 @@ import { createSimulatedPhone } from "./simulatedPhone";
 /** A wait ends early after this many rings, which bounds the runs with many alarms. */
 const RING_LIMIT_PER_WAIT = 40;
 
-/** Plays the user and the system. Throws at the first violated invariant. */
+/** Simulates the user and the system. Throws at the first violated invariant. */
 export async function runSequence(
   sequence: Sequence,
   connection: SqlConnection,
@@ -35,7 +35,7 @@ export async function runSequence(
     await checkPhone();
   }
 
-  async function unlock(): Promise<void> {
+  async function unlockPhone(): Promise<void> {
     isLocked = false;
     if (isForceStopped) return;
     scheduler.setArmed(true);
@@ -43,18 +43,18 @@ export async function runSequence(
   }
 
   async function openApp(): Promise<void> {
-    if (isLocked) await unlock();
+    if (isLocked) await unlockPhone();
     isForceStopped = false;
     phone.callApp((runtime) => runtime.reconcile());
     await checkPhone();
   }
 
-  async function recover(): Promise<void> {
+  async function reopenWithoutFaults(): Promise<void> {
     faults.clearFaults();
     await openApp();
   }
 
-  async function dismiss(): Promise<void> {
+  async function dismissRing(): Promise<void> {
     const ring = getRingingEntry();
     if (!ring) return;
     phone.events.push({ type: "dismissed", ring, atMs: clock.getNowMs() });
@@ -65,7 +65,7 @@ export async function runSequence(
     await checkPhone();
   }
 
-  async function kill(): Promise<void> {
+  async function killApp(): Promise<void> {
     if (getRingingEntry()) checker.recordDisruption("killWhileRinging");
     await phone.endProcess();
     await checkPhone();
@@ -73,7 +73,7 @@ export async function runSequence(
 
   async function respondToAlarms(): Promise<void> {
     if (ringingHost.isFallbackSounding() && !getRingingEntry()) await openApp();
-    while (getRingingEntry()) await dismiss();
+    while (getRingingEntry()) await dismissRing();
   }
 
   async function waitUntil(limitMs: number, idleState: IdleState, isResponding: boolean) {
@@ -83,7 +83,7 @@ export async function runSequence(
       if (!getRingingEntry() && phone.getRuntime()) {
         // A failing app retries each minute, which would take too long over days.
         const isRetrying = checker.isDisrupted() && limitMs - clock.getNowMs() > HOUR_MS;
-        if (idleState === "killed") await kill();
+        if (idleState === "killed") await killApp();
         else if (idleState === "background" || isRetrying) clock.cancelAppTimers();
       }
       clock.fireNextTimer(limitMs);
@@ -109,16 +109,16 @@ export async function runSequence(
    * when the clock moved back, so it cannot notice an occurrence in that interval.
    */
   async function jumpClock(jump: () => void): Promise<void> {
-    if (checker.isDisrupted()) await recover();
+    if (checker.isDisrupted()) await reopenWithoutFaults();
     faults.disarmFault("latency");
     jump();
     checker.recordDisruption("clockJump");
     tracker.advanceTo(phone.readClock());
     await sendSystemEvent();
-    if (checker.isDisrupted()) await recover();
+    if (checker.isDisrupted()) await reopenWithoutFaults();
   }
 
-  async function reboot(downtimeMs: number, staysLocked: boolean): Promise<void> {
+  async function rebootPhone(downtimeMs: number, staysLocked: boolean): Promise<void> {
     checker.recordDisruption(downtimeMs > 0 ? "powerOff" : "lockedBoot");
     await phone.killAndDisarm();
     await checkPhone();
@@ -126,12 +126,12 @@ export async function runSequence(
     isLocked = true;
     ringingHost.setFallbackArmed(!isForceStopped);
     await checkPhone();
-    if (!staysLocked) await unlock();
+    if (!staysLocked) await unlockPhone();
   }
 
   /** The week view lists exactly the occurrences that then ring, in their order. */
   async function compareWeek(): Promise<void> {
-    await recover();
+    await reopenWithoutFaults();
     await respondToAlarms();
     const start = phone.readClock();
     const listedKeys = listWeekAhead(phone.getRuntime()!.getSnapshot(), start)
@@ -142,7 +142,7 @@ export async function runSequence(
     await waitUntil(endMs, "background", true);
     const passedKeys = listedKeys.filter((key) => parseInt(key, 10) <= clock.getNowMs());
     assert.deepEqual(queuedKeys.slice(firstRingIndex), passedKeys);
-    checker.count("weekCompared");
+    checker.incrementCount("weekCompared");
   }
 
   async function runAction(action: Action): Promise<void> {
@@ -160,7 +160,7 @@ export async function runSequence(
       case "setTimeZone":
         return jumpClock(() => clock.setTimeZone(action.timeZone));
       case "reboot":
-        return reboot(action.downtimeMs, action.staysLocked);
+        return rebootPhone(action.downtimeMs, action.staysLocked);
       case "forceStop":
         checker.recordDisruption("forceStop");
         isForceStopped = true;
@@ -172,9 +172,9 @@ export async function runSequence(
       case "open":
         return openApp();
       case "dismiss":
-        return dismiss();
+        return dismissRing();
       case "kill":
-        return kill();
+        return killApp();
       case "clearFaults":
         return faults.clearFaults();
       case "compareWeek":
@@ -197,6 +197,6 @@ export async function runSequence(
     if (fault) faults.armFault(fault);
     await runAction(action);
   }
-  await recover();
+  await reopenWithoutFaults();
   assertDataEqualsModel(await phone.readDatabase(), model, tracker);
 }

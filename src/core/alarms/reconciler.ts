@@ -44,19 +44,19 @@ export function createReconciler(
   const collector = createRingCollector(services, store, queue);
 
   async function execute(change: Change): Promise<void> {
-    const operation = await collect();
+    const operation = await collectRings();
     try {
       await triggers.commitChange(change, operation);
     } finally {
-      await cleanUp(operation);
+      await cleanUpOperation(operation);
     }
   }
 
   async function reconcile(deliveredRing: Ring | null): Promise<void> {
     try {
-      const operation = await collect();
+      const operation = await collectRings();
       await attempt("reading the device settings", readDeviceSettings);
-      await cleanUp(operation);
+      await cleanUpOperation(operation);
     } catch (error) {
       logger.logError("reading the alarms failed", error);
       await ringWithoutData(services, { collector, queue, fallbackAlarm }, deliveredRing);
@@ -69,7 +69,7 @@ export function createReconciler(
   }
 
   /** Comes first and commits alone, so that no change can delay or cancel a due alarm. */
-  async function collect(): Promise<Operation> {
+  async function collectRings(): Promise<Operation> {
     await store.load();
     triggers.beginOperation();
     const operation = createOperation(services);
@@ -81,7 +81,7 @@ export function createReconciler(
   }
 
   /** Follows a commit and a rollback alike. No step depends on the success of another. */
-  async function cleanUp(operation: Operation): Promise<void> {
+  async function cleanUpOperation(operation: Operation): Promise<void> {
     publishData(operation);
     const results = [
       // Before the cancellation: if the process dies between the two, the stale trigger still

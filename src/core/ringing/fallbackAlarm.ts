@@ -19,7 +19,7 @@ export interface FallbackAlarm {
 }
 
 export function createFallbackAlarm({ ringingHost, clock }: Services): FallbackAlarm {
-  let occurrenceTimesMs: readonly number[] | null = null;
+  let occurrencesMs: readonly number[] | null = null;
   let deadlineMs: number | null = null;
   let sentTimesMs: readonly number[] | null = null;
   let isStopRequested = false;
@@ -37,8 +37,8 @@ export function createFallbackAlarm({ ringingHost, clock }: Services): FallbackA
 
   async function updateHost(): Promise<void> {
     // Sending only the deadline would erase the occurrences that an earlier process stored.
-    if (occurrenceTimesMs === null) return;
-    await sendTimes(deadlineMs === null ? occurrenceTimesMs : [deadlineMs, ...occurrenceTimesMs]);
+    if (occurrencesMs === null) return;
+    await sendTimes(listFallbackTimes(occurrencesMs, deadlineMs, clock.getNowMs()));
     // Last, because a process that died between a stop and the deadline would leave silence.
     if (!isStopRequested) return;
     isStopRequested = false;
@@ -51,8 +51,8 @@ export function createFallbackAlarm({ ringingHost, clock }: Services): FallbackA
   }
 
   return {
-    setOccurrences(occurrencesMs) {
-      occurrenceTimesMs = [...new Set(occurrencesMs)].map((timeMs) => timeMs + FALLBACK_DELAY_MS);
+    setOccurrences(nextOccurrencesMs) {
+      occurrencesMs = [...new Set(nextOccurrencesMs)];
       return updateHost();
     },
     postponeDeadline,
@@ -68,4 +68,15 @@ export function createFallbackAlarm({ ringingHost, clock }: Services): FallbackA
       sentTimesMs = null;
     },
   };
+}
+
+function listFallbackTimes(
+  occurrencesMs: readonly number[],
+  deadlineMs: number | null,
+  nowMs: number,
+): number[] {
+  const addDelay = (occurrenceMs: number): number => occurrenceMs + FALLBACK_DELAY_MS;
+  if (deadlineMs === null) return occurrencesMs.map(addDelay);
+  // The deadline covers the occurrences that have passed. Their own times would sound over the tone.
+  return [deadlineMs, ...occurrencesMs.filter((timeMs) => timeMs > nowMs).map(addDelay)];
 }

@@ -3,7 +3,7 @@ import type { AlarmNotification } from "../platform/services";
 import { MINUTE_MS } from "../time/units";
 import { FALLBACK_DELAY_MS } from "./fallbackAlarm";
 
-export const MAX_LATENESS_MS = 15 * MINUTE_MS;
+const MAX_LATENESS_MS = 15 * MINUTE_MS;
 
 export function isLate(ring: Ring, nowMs: number): boolean {
   return nowMs - ring.occurrenceMs > MAX_LATENESS_MS;

@@ -9,7 +9,7 @@ import type { Playback } from "./playback";
 export interface RingQueue {
   /** The first entry is ringing. */
   getEntries(): readonly Ring[];
-  /** True if the occurrence is queued, or dismissed and not yet returned by `takeDismissed`. */
+  /** True if its occurrence is queued, or `ring` is dismissed and `takeDismissed` has yet to run. */
   has(ring: Ring): boolean;
   /** Queues `rings` behind the one that is ringing, and starts the sound if none is. */
   add(rings: readonly Ring[]): void;
@@ -69,7 +69,8 @@ export function createRingQueue(
 
   return {
     getEntries: () => entries,
-    has: (ring) => includesOccurrence(entries, ring) || includesOccurrence(dismissedRings, ring),
+    has: (ring) =>
+      includesOccurrence(entries, ring) || dismissedRings.some(({ id }) => id === ring.id),
     add,
     dismiss,
     takeDismissed: () => dismissedRings.splice(0),

@@ -62,8 +62,8 @@ describe("a command", () => {
 });
 
 describe("when every write fails from before a weekly alarm", () => {
-  async function ringWithFailingWrites(repeatDays = TUESDAY) {
-    const context = await startWithAlarms([{ repeatDays }]);
+  async function ringWithFailingWrites() {
+    const context = await startWithAlarms([{ repeatDays: TUESDAY }]);
     context.phone.database.setFault("writes");
     await context.phone.advanceTo("2027-01-12T07:00Z");
     return context;
@@ -75,7 +75,7 @@ describe("when every write fails from before a weekly alarm", () => {
     expect(isTonePlaying(phone)).toBe(true);
   });
 
-  test("its dismissal stops it for good", async () => {
+  test("its dismissal stops it permanently", async () => {
     const { phone } = await ringWithFailingWrites();
     await dismissCurrentRing(phone);
     phone.audio.calls.length = 0;
@@ -113,7 +113,7 @@ describe("when every write fails from before a weekly alarm", () => {
     expect(listQueuedTimes(phone)).toEqual([]);
   });
 
-  test("a dismissal that the process takes with it sounds nothing by itself", async () => {
+  test("an unwritten dismissal followed by process death sounds nothing", async () => {
     const { phone } = await ringWithFailingWrites();
     await dismissCurrentRing(phone);
     await phone.killApp();
@@ -124,7 +124,7 @@ describe("when every write fails from before a weekly alarm", () => {
     expect(phone.ringingHost.isFallbackSounding()).toBe(false);
   });
 
-  test("a dismissal that the process takes with it is later reported as missed", async () => {
+  test("an unwritten dismissal followed by process death is later reported as missed", async () => {
     const { phone } = await ringWithFailingWrites();
     await dismissCurrentRing(phone);
     await phone.killApp();

@@ -18,6 +18,17 @@ test("each armed occurrence has a fallback time 30 seconds after it", async () =
   );
 });
 
+test("fallback times that could not be set are sent again by the next operation", async () => {
+  const { phone, runtime, alarm } = await startWithAlarms([{}]);
+  const setFallbackTimes = jest.spyOn(phone.ringingHost, "setFallbackTimes");
+  setFallbackTimes.mockRejectedValueOnce(new Error("no space left"));
+  await runtime.saveAlarm({ ...alarm, hour: 8 });
+
+  await runtime.reconcile();
+
+  expect(phone.ringingHost.listFallbackTimesMs()).toEqual([Date.parse("2027-01-12T08:00:30Z")]);
+});
+
 test("an alarm that is switched off loses its fallback time", async () => {
   const { phone, runtime, alarm } = await startWithAlarms([{}]);
 
@@ -89,6 +100,16 @@ describe("the fallback alarm sounds within 30 seconds", () => {
 
     expect(phone.ringingHost.isFallbackSounding()).toBe(true);
   });
+});
+
+test("a ring that starts late does not send the fallback time that has passed again", async () => {
+  const { phone, runtime } = await startWithAlarms([{}]);
+  phone.clock.setNowMs(Date.parse("2027-01-12T07:01Z"));
+  const setFallbackTimes = jest.spyOn(phone.ringingHost, "setFallbackTimes");
+
+  await runtime.reconcile();
+
+  expect(setFallbackTimes.mock.calls).toEqual([[[Date.parse("2027-01-12T07:01:30Z")]]]);
 });
 
 test("a dismissal stops the fallback alarm", async () => {

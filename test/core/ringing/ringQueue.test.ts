@@ -82,7 +82,7 @@ describe("a delivery", () => {
     expect(listQueuedTimes(phone)).toEqual([]);
   });
 
-  test("that is lost is made up for by the timer of a running app", async () => {
+  test("that is lost is replaced by the timer of a running app", async () => {
     const { phone } = await startWithAlarms([{}]);
     phone.scheduler.setArmed(false);
 
