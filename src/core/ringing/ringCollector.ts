@@ -64,7 +64,7 @@ export function createRingCollector(
   async function collectFromData(operation: Operation): Promise<void> {
     const data = store.getData();
     const dueRings = listDueRings(data, operation, lastPlan?.timeZone ?? null);
-    const storedRings = [...data.pendingRings.values()];
+    const storedRings = [...data.pendingRings.values()].filter((ring) => !queue.has(ring));
     const missedRings = await admitRings(
       [...storedRings, ...dueRings.filter((ring) => !includesOccurrence(storedRings, ring))],
       operation.nowMs,

@@ -106,6 +106,18 @@ describe("when the clock is set back to before an alarm", () => {
     expect(await dismissRingsUntil(phone, "2027-01-13T00:00Z")).toEqual(["2027-01-12T07:00Z"]);
   });
 
+  test("it rings again if its time passes before the dismissal is written", async () => {
+    const { phone } = await startWithAlarms([{ repeatDays: TUESDAY }]);
+    await phone.ringNextAlarm();
+    await phone.setClock("2027-01-12T06:59:58Z");
+
+    const dismissal = dismissCurrentRing(phone);
+    phone.clock.setNowMs(Date.parse("2027-01-12T07:00Z"));
+    await dismissal;
+
+    expect(listQueuedTimes(phone)).toEqual(["2027-01-12T07:00Z"]);
+  });
+
   test("it is not queued a second time while it rings", async () => {
     const { phone } = await startWithAlarms([{ repeatDays: TUESDAY }]);
     await phone.ringNextAlarm();
