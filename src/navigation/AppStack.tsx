@@ -1,7 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
-import { Portal } from "react-native-paper";
 
 import { ToastHost } from "../components/toast/ToastHost";
 import { AlarmEditorScreen } from "../features/editor/screens/AlarmEditorScreen";
@@ -37,7 +36,7 @@ export function AppStack() {
   const startsWithPrompt = usePermissionPrompt(() => navigationRef.navigate("PermissionPrompt"));
 
   return (
-    <Portal.Host>
+    <>
       <NavigationContainer
         {...containerProps}
         ref={navigationRef}
@@ -61,6 +60,6 @@ export function AppStack() {
         </Stack.Navigator>
       </NavigationContainer>
       <ToastHost isAboveFooter={ROUTES_WITH_FOOTER.includes(routeName)} />
-    </Portal.Host>
+    </>
   );
 }

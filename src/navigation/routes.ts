@@ -5,7 +5,7 @@ import type { DismissMethod } from "../models/Alarm";
 type GroupParams = { groupId: string };
 
 /** Why the editor opened Group Dialog. It comes back with the created group. */
-export type GroupPurpose = "select" | "saveAlarm";
+type GroupPurpose = "select" | "saveAlarm";
 
 export type AppRoutes = {
   Home: undefined;
