@@ -9,7 +9,7 @@ export interface Note {
 /** Renders one note. The signal includes the decay, so it may be longer than the note. */
 export type Instrument = (note: Note, getRandom: RandomSource) => Signal;
 
-export interface Track {
+interface Track {
   instrument: Instrument;
   gainDb: number;
   /** One string per bar, in the syntax of notation.ts. Repeated to fill the composition. */

@@ -17,10 +17,6 @@ export function toGain(levelDb: number): number {
   return 10 ** (levelDb / 20);
 }
 
-export function toDecibels(gain: number): number {
-  return 20 * Math.log10(gain);
-}
-
 /** Calls `getSample` once per sample in time order, so it may keep state. */
 export function generateSignal(durationS: number, getSample: (timeS: number) => number): Signal {
   return new Float32Array(toSampleCount(durationS)).map((_, index) =>
