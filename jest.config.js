@@ -14,7 +14,7 @@ module.exports = {
   haste: { defaultPlatform: "android", platforms: ["android", "native"] },
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   resolver: "<rootDir>/test/setup/resolver.js",
-  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFiles: ["react-native-gesture-handler/jestSetup.js", "<rootDir>/test/setup/mockSafeArea.js"],
   transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js" },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`],
   // The first test that renders the app transforms every library when the cache is empty.

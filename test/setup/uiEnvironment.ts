@@ -1,11 +1,6 @@
 // renderApp imports this file, so that tests which render nothing do not load the UI libraries.
 import { setUpTests } from "react-native-reanimated";
 
-jest.mock(
-  "react-native-safe-area-context",
-  () => require("react-native-safe-area-context/jest/mock").default,
-);
-
 setUpTests();
 
 beforeEach(() => {

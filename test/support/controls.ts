@@ -75,3 +75,8 @@ export function performAccessibilityAction(element: UiElement, action: string): 
     fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } }),
   );
 }
+
+export function setSliderValue(label: string, value: number): Promise<void> {
+  const slider = screen.getByLabelText(label);
+  return actAndSettle(() => fireEvent(slider, "change", { nativeEvent: { value } }));
+}

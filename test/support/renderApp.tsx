@@ -1,4 +1,5 @@
 import "../setup/uiEnvironment";
+import "./consoleGuard";
 import "./device";
 
 import { render, screen } from "@testing-library/react-native";
