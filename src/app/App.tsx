@@ -29,7 +29,12 @@ export function App() {
 
   return (
     <>
-      <View aria-hidden={isRinging} style={[styles.fill, isRinging && styles.hidden]}>
+      {/* If Fabric flattened this view, hiding it would detach and recreate the native screens. */}
+      <View
+        collapsable={false}
+        aria-hidden={isRinging}
+        style={[styles.fill, isRinging && styles.hidden]}
+      >
         <ErrorBoundary FallbackComponent={CrashScreen} onError={logRenderError}>
           {storageStatus === "unreadable" || storageStatus === "tooNew" ? (
             <StorageErrorScreen cause={storageStatus} />

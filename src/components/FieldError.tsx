@@ -9,7 +9,13 @@ interface FieldErrorProps {
 
 export function FieldError({ message, style }: FieldErrorProps) {
   return (
-    <AppText role="alert" aria-live="polite" variant="secondary" color="error" style={style}>
+    <AppText
+      role="alert"
+      accessibilityLiveRegion="polite"
+      variant="secondary"
+      color="error"
+      style={style}
+    >
       {message}
     </AppText>
   );

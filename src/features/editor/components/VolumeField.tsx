@@ -26,7 +26,7 @@ export function VolumeField({ volume, onChange }: VolumeFieldProps) {
           <View style={[styles.track, { flexGrow: MAX_VOLUME - volume }]} />
         </View>
         <Slider
-          aria-label={t("editor.volume")}
+          accessibilityLabel={t("editor.volume")}
           aria-valuemin={MIN_VOLUME}
           aria-valuemax={MAX_VOLUME}
           aria-valuenow={volume}

@@ -61,7 +61,11 @@ export function PauseGroupScreen({ navigation, route }: ScreenProps<"PauseGroup"
 
   const footer = (
     <>
-      <View aria-live="polite" style={isLandscape ? styles.inlineResult : styles.result}>
+      <View
+        collapsable={false}
+        aria-live="polite"
+        style={isLandscape ? styles.inlineResult : styles.result}
+      >
         {isValid ? (
           <AppText variant="bodyStrong" style={styles.centered}>
             {result}

@@ -66,7 +66,7 @@ export function MathChallenge({ session, onSessionChange, onSolved }: ChallengeP
         </Text>
         <Text
           role="status"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           aria-label={
             answer === "" ? t("ringing.math.emptyAnswer") : t("ringing.math.answer", { answer })
           }
