@@ -1,7 +1,7 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { useRuntime } from "../atoms/runtimeAtom";
 import { ringQueueAtom, storageStatusAtom } from "../atoms/snapshotAtoms";
@@ -22,6 +22,14 @@ export function App() {
   // A start for an alarm does not mount the other screens. Once mounted they stay, with any draft.
   const [isStackMounted, setIsStackMounted] = useState(false);
   if (!isStackMounted && storageStatus === "ready" && !isRinging) setIsStackMounted(true);
+
+  // Outside the error boundary, so that Back is also ignored on the fallback for Ringing.
+  useEffect(() => {
+    if (!isRinging) return;
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
+    return () => subscription.remove();
+  }, [isRinging]);
 
   function logRenderError(error: unknown): void {
     logger.logError("rendering failed", error);

@@ -1,4 +1,5 @@
 import { renderAsync, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
 import { createRootComponent } from "../../src/app/createRootComponent";
 import { createAppRuntime } from "../../src/core/createAppRuntime";
@@ -6,6 +7,7 @@ import { buildAlarm } from "../builders/buildAlarm";
 import type { TestPhone } from "../fakes/createTestPhone";
 import { allowConsoleMessage } from "../support/consoleGuard";
 import { pressButton, queryAlert, queryButton, queryHeading } from "../support/controls";
+import { pressBack } from "../support/device";
 import { listAlarmTimes, openAlarm } from "../support/home";
 import { createSeededPhone, launchApp, renderApp, restartApp } from "../support/renderApp";
 import {
@@ -133,6 +135,12 @@ describe("a render error", () => {
     it("leaves the alarm sounding", () => {
       expect(queryHeading("Your alarm is ringing")).toBeOnTheScreen();
       expect(phone.audio.getPlayingSound()).not.toBeNull();
+    });
+
+    it("still ignores Back", async () => {
+      const exitApp = jest.spyOn(BackHandler, "exitApp");
+      await pressBack();
+      expect(exitApp).not.toHaveBeenCalled();
     });
 
     it("leaves a button that dismisses the alarm", async () => {

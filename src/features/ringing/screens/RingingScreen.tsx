@@ -1,7 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard } from "react-native";
 
 import { useRuntime } from "../../../atoms/runtimeAtom";
 import { ringQueueAtom } from "../../../atoms/snapshotAtoms";
@@ -15,12 +13,6 @@ export function RingingScreen() {
   const runtime = useRuntime();
   const [ring, ...waitingRings] = useAtomValue(ringQueueAtom);
   const [session, setSession] = useRingSession(ring?.id ?? "");
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
-    return () => subscription.remove();
-  }, []);
   if (!ring) return null;
 
   return (
