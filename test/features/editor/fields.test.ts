@@ -183,6 +183,14 @@ describe("the group", () => {
     expect(screen.getByText("Won’t ring while “Gym” is off")).toBeOnTheScreen();
   });
 
+  it("is unchanged when the picker is cancelled", async () => {
+    await openEditor({ groups: buildGroups(true, true) });
+    await pressButton("Group, Work");
+    await pressBack();
+    expect(screen.queryByRole("radio", { name: "Gym" })).toBeNull();
+    expect(queryButton("Group, Work")).toBeOnTheScreen();
+  });
+
   it("can be created from the picker without saving the alarm", async () => {
     const phone = await openEditor();
     await pressButton("Group, Work");

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { Backdrop } from "../../../src/components/Backdrop";
 import { buildAlarm } from "../../builders/buildAlarm";
 import { buildGroup } from "../../builders/buildGroup";
 import {
@@ -8,6 +9,7 @@ import {
   longPressButton,
   performAccessibilityAction,
   pressButton,
+  pressElement,
   queryAlert,
   queryButton,
   queryHeading,
@@ -25,6 +27,11 @@ describe("a new group", () => {
     const phone = await renderApp(options);
     await pressButton("New group");
     return phone;
+  }
+
+  /** The backdrop has no role, because a screen reader skips it. */
+  function pressBackdrop(): Promise<void> {
+    return pressElement(screen.UNSAFE_getByType(Backdrop));
   }
 
   it("appears on Home with its name trimmed", async () => {
@@ -65,6 +72,19 @@ describe("a new group", () => {
     await enterText("Name", "Travel");
     await pressButton("Cancel");
     expect(queryHeading("Create your first group")).toBeOnTheScreen();
+  });
+
+  it("is abandoned by a tap outside the dialog while its name is empty", async () => {
+    await openDialog();
+    await pressBackdrop();
+    expect(queryHeading("New group")).toBeNull();
+  });
+
+  it("keeps a typed name on a tap outside the dialog", async () => {
+    await openDialog();
+    await enterText("Name", "Travel");
+    await pressBackdrop();
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Travel");
   });
 
   it("can be saved again after a failed write", async () => {
