@@ -13,6 +13,8 @@ interface Entry extends ModelOccurrence {
   status: "due" | "ringing" | "finished" | "optional";
   /** True if the alarm has had a later occurrence on the same weekday. */
   isSuperseded?: boolean;
+  /** True once it was dismissed or missed, even if it rings again because that was not written. */
+  wasFinished?: boolean;
   /** True if a fault explains a late ring. */
   mayBeLate: boolean;
   /** The time by which the tone or the fallback alarm must sound, unless it has or need not. */
@@ -81,6 +83,7 @@ export function createOccurrenceTracker(model: Model, start: ClockReading) {
 
   function finishEntry(entry: Entry): void {
     entry.status = "finished";
+    entry.wasFinished = true;
     const alarm = model.alarms.find(({ id }) => id === entry.alarmId);
     if (alarm && entry.repeatDays === 0 && hasSameTimeAndDays(entry, alarm)) alarm.enabled = false;
   }
@@ -126,7 +129,7 @@ export function createOccurrenceTracker(model: Model, start: ClockReading) {
     recordProcessEnd(nowMs: number): void {
       for (const entry of entries) {
         if (entry.status === "due") continue;
-        entry.status = entry.status === "ringing" ? "due" : "optional";
+        entry.status = entry.wasFinished ? "optional" : "due";
         entry.mayBeLate = true;
         entry.alertDeadlineMs = nowMs + FALLBACK_TIMEOUT_MS;
       }
