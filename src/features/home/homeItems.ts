@@ -33,6 +33,10 @@ const computedItemsAtom = atom((get) =>
 
 export const homeItemsAtom = selectAtom(computedItemsAtom, (items) => items, isEqual);
 
+export function getItemKey({ type, id }: HomeItem): string {
+  return `${type}:${id}`;
+}
+
 function listCardItems(group: Group, alarms: readonly Alarm[]): HomeItem[] {
   const header: HomeItem = { type: "group", id: group.id, isLast: group.collapsed };
   if (group.collapsed) return [header];

@@ -1,5 +1,9 @@
 import { memo } from "react";
-import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+import Animated, {
+  type CSSAnimationProperties,
+  FadeOut,
+  useReducedMotion,
+} from "react-native-reanimated";
 
 import { MOTION_DURATION_MS, radius, spacing } from "../../../theme/spacing";
 import { createThemedStyles } from "../../../theme/themes";
@@ -8,19 +12,28 @@ import { AlarmRow } from "./AlarmRow";
 import { EmptyGroupRow } from "./EmptyGroupRow";
 import { GroupRow } from "./GroupRow";
 
-const ENTERING = FadeIn.duration(MOTION_DURATION_MS);
+interface CardSegmentProps extends HomeItem {
+  readonly isEntering: boolean;
+}
+
+const FADE_IN: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: MOTION_DURATION_MS,
+};
 const EXITING = FadeOut.duration(MOTION_DURATION_MS);
 
-export const CardSegment = memo(function CardSegmentView({ type, id, isLast }: HomeItem) {
+export const CardSegment = memo(function CardSegmentView(props: CardSegmentProps) {
+  const { type, id, isLast, isEntering } = props;
+  const isMotionReduced = useReducedMotion();
   const styles = useStyles();
   return (
     <Animated.View
-      entering={ENTERING}
       exiting={EXITING}
       style={[
         styles.segment,
         type === "group" ? styles.first : styles.divided,
         isLast && styles.last,
+        isEntering && !isMotionReduced && FADE_IN,
       ]}
     >
       {type === "group" && <GroupRow groupId={id} />}

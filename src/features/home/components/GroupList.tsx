@@ -8,7 +8,8 @@ import { AppButton } from "../../../components/AppButton";
 import { ScrollContent } from "../../../components/ScrollContent";
 import type { AppNavigation } from "../../../navigation/routes";
 import { MOTION_DURATION_MS, spacing } from "../../../theme/spacing";
-import { type HomeItem, homeItemsAtom } from "../homeItems";
+import { getItemKey, type HomeItem, homeItemsAtom } from "../homeItems";
+import { useSettledItemKeys } from "../hooks/useSettledItemKeys";
 import { CardSegment } from "./CardSegment";
 import { FirstGroupPrompt } from "./FirstGroupPrompt";
 import { NEW_ALARM_BUTTON_SIZE } from "./NewAlarmButton";
@@ -17,19 +18,16 @@ import { WarningBanner } from "./WarningBanner";
 
 const ITEM_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
 
-function renderItem({ item }: ListRenderItemInfo<HomeItem>) {
-  return <CardSegment {...item} />;
-}
-
-function getItemKey({ type, id }: HomeItem): string {
-  return `${type}:${id}`;
-}
-
 /** One flat virtualized list, whose items are drawn as the segments of cards. */
 export function GroupList() {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const items = useAtomValue(homeItemsAtom);
+  const settledKeys = useSettledItemKeys(items);
+
+  function renderItem({ item }: ListRenderItemInfo<HomeItem>) {
+    return <CardSegment {...item} isEntering={settledKeys?.has(getItemKey(item)) === false} />;
+  }
 
   function handleNewGroup(): void {
     navigation.navigate("GroupDialog", {});
@@ -48,12 +46,13 @@ export function GroupList() {
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      itemLayoutAnimation={ITEM_TRANSITION}
+      itemLayoutAnimation={settledKeys ? ITEM_TRANSITION : undefined}
       skipEnteringExitingAnimations
       initialNumToRender={8}
       windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={WarningBanner}
+      ListFooterComponentStyle={styles.belowCards}
       ListFooterComponent={
         <>
           <SwipeHint />
@@ -72,6 +71,8 @@ export function GroupList() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.base },
+  // The footer moves at once, so cards that are still sliding pass over it.
+  belowCards: { zIndex: -1 },
   // As tall as the floating button and its margins, so that the last switch scrolls clear of it.
   footer: {
     minHeight: NEW_ALARM_BUTTON_SIZE + 2 * spacing.base,

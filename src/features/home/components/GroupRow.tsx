@@ -64,7 +64,8 @@ export function GroupRow({ groupId }: GroupRowProps) {
         <View style={styles.text}>
           <AppText variant="subtitle">{group.name}</AppText>
           <AppText variant="secondary" color="onSurfaceVariant">
-            {status}
+            {/* No-break spaces keep the date on one line. */}
+            {status.replace(offStatus, offStatus.replaceAll(" ", "\u00A0"))}
           </AppText>
         </View>
       </Touchable>
@@ -94,5 +95,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.md,
   },
   // The text may use the empty margin of the options button.
-  text: { flex: 1, marginEnd: -spacing.base },
+  text: { flex: 1, marginEnd: -spacing.md - 2 },
 });

@@ -9,13 +9,19 @@ import { Touchable } from "../../../components/Touchable";
 import { formatTimeOfDay } from "../../../core/time/format";
 import { skyColors } from "../../../theme/colors";
 import { MIN_TOUCH_SIZE, radius, spacing } from "../../../theme/spacing";
-import { NUMERAL_MAX_FONT_SCALE, typography } from "../../../theme/typography";
+import { NUMERAL_MAX_FONT_SCALE, type TextVariant, typography } from "../../../theme/typography";
 import { useWindowShape } from "../../../theme/useWindowShape";
 import { useHeaderContent } from "../hooks/useHeaderContent";
 import { getSkyKind, HeaderSky } from "./HeaderSky";
 
 interface NextAlarmHeaderProps {
   readonly onPress: () => void;
+}
+
+/** The largest size at which the time stays clear of the sun. */
+function getTimeVariant(isNarrow: boolean, is24Hour: boolean): TextVariant {
+  if (is24Hour) return isNarrow ? "narrowHeaderTime" : "headerTime";
+  return isNarrow ? "rowTime" : "narrowHeaderTime";
 }
 
 export function NextAlarmHeader({ onPress }: NextAlarmHeaderProps) {
@@ -28,7 +34,6 @@ export function NextAlarmHeader({ onPress }: NextAlarmHeaderProps) {
   const name = next
     ? `${caption}, ${next.weekday} ${formatTimeOfDay(next.time, is24Hour)}, ${detail}`
     : `${t("home.header.noAlarms")}, ${detail}`;
-  const fullVariant = isNarrow || !is24Hour ? "narrowHeaderTime" : "headerTime";
 
   return (
     <Touchable
@@ -46,7 +51,7 @@ export function NextAlarmHeader({ onPress }: NextAlarmHeaderProps) {
           <TimeText
             time={next.time}
             prefix={isShort ? (next.date ?? next.weekday) : next.weekday}
-            variant={isShort ? "title" : fullVariant}
+            variant={isShort ? "title" : getTimeVariant(isNarrow, is24Hour)}
             style={styles.primary}
           />
         ) : (

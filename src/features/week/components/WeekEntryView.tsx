@@ -35,7 +35,7 @@ export function WeekEntryView({ entry }: WeekEntryViewProps) {
           variant="smallTime"
           style={[isSkipped ? styles.skippedTime : styles.time]}
         />
-        <View style={styles.text}>
+        <View style={[styles.text, !is24Hour && styles.wideText]}>
           <AppText
             variant="secondary"
             color={isSkipped ? "onSurfaceVariant" : "onSurface"}
@@ -80,7 +80,9 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: fontFamilies.light,
     textDecorationLine: "line-through",
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
+  // Beside a 12-hour time too little width remains, so the text wraps below it sooner.
+  wideText: { flexBasis: 96 },
   action: { minWidth: 76, alignItems: "flex-end" },
   once: { paddingHorizontal: spacing.md },
 }));
