@@ -8,7 +8,7 @@ import type { Settings } from "../models/Settings";
 import type { AlarmInput } from "./alarms/alarmCommands";
 import type { Services } from "./platform/services";
 
-export type StorageStatus = "loading" | "ready" | "unreadable" | "tooNew";
+type StorageStatus = "loading" | "ready" | "unreadable" | "tooNew";
 
 /** What the screens show. A property keeps its identity until its value changes. */
 export interface AppSnapshot extends Omit<AppData, "pendingRings"> {

@@ -41,11 +41,18 @@ export function createAppRuntime(services: Services): AppRuntime {
         // Timers do not run in the background, so an alarm that is already due cannot wait for one.
         while (reconciler.hasDueRing()) await reconciler.reconcile(null);
         restartTimer();
-        if (queue.getEntries().length === 0 && runSerially.pendingCount === 0) {
-          await attempt("stopping the foreground service", () => ringingHost.stopService());
-        }
+        await updateForegroundService();
       }
     });
+  }
+
+  async function updateForegroundService(): Promise<void> {
+    if (queue.getEntries().length > 0) {
+      // Android may have refused the start when the ring began.
+      await attempt("starting the foreground service", () => ringingHost.startService());
+    } else if (runSerially.pendingCount === 0) {
+      await attempt("stopping the foreground service", () => ringingHost.stopService());
+    }
   }
 
   function reconcile(deliveredRing: Ring | null = null): Promise<void> {

@@ -61,3 +61,15 @@ test("a listener that has unsubscribed is not called", async () => {
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+test("a refused foreground service starts at the next reconciliation of the same ring", async () => {
+  const { phone, runtime } = await startWithAlarms([{ hour: 7 }]);
+  const startService = jest.spyOn(phone.ringingHost, "startService");
+  startService.mockRejectedValue(new Error("the app is in the background"));
+  await phone.ringNextAlarm();
+  startService.mockRestore();
+
+  await runtime.reconcile();
+
+  expect(phone.ringingHost.isServiceRunning()).toBe(true);
+});

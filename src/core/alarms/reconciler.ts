@@ -100,14 +100,9 @@ export function createReconciler(
   async function readDeviceSettings(): Promise<void> {
     const is24Hour = clock.uses24HourFormat();
     const permissionGrants = await permissions.getGrants();
-    const previous = snapshots.getSnapshot();
-    // Without the permission the scheduler arms nothing, and a trigger's text holds a formatted time.
-    if (
-      permissionGrants.exactAlarms !== previous.permissionGrants.exactAlarms ||
-      is24Hour !== previous.is24Hour
-    ) {
-      requestRearm();
-    }
+    const previousGrants = snapshots.getSnapshot().permissionGrants;
+    // Without the permission the scheduler stores a trigger but does not arm it.
+    if (permissionGrants.exactAlarms !== previousGrants.exactAlarms) requestRearm();
     snapshots.publish({ is24Hour, permissionGrants });
   }
 
