@@ -13,7 +13,7 @@ module.exports = {
   preset: "@react-native/jest-preset",
   haste: { defaultPlatform: "android", platforms: ["android", "native"] },
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
-  resolver: "<rootDir>/test/setup/resolver.js",
+  resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup.js", "<rootDir>/test/setup/mockSafeArea.js"],
   transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js" },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`],

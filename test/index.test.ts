@@ -7,8 +7,8 @@ import {
 } from "./fakes/native/createNativeDevice";
 import { NOTIFEE_EVENT } from "./fakes/native/createNativeNotifee";
 import { startAndroidRuntime } from "./fakes/native/startAndroidRuntime";
+import { TUESDAY } from "./support/calendar";
 
-const TUESDAY = 0b10;
 const OCCURRENCE_MS = Date.parse("2027-01-12T07:00:00Z");
 const NEXT_WEEK_MS = Date.parse("2027-01-19T07:00:00Z");
 const SYSTEM_EVENT_TASK = "app.wakerota.system-event";

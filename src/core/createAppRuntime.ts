@@ -4,7 +4,7 @@ import type { Ring } from "../models/Ring";
 import { createCommands } from "./alarms/createCommands";
 import { createReconciler } from "./alarms/reconciler";
 import type { AppRuntime, AppSnapshot } from "./AppRuntime";
-import { createAttempt } from "./attempt";
+import { createAttemptStep } from "./attemptStep";
 import type { Services } from "./platform/services";
 import { createFallbackAlarm } from "./ringing/fallbackAlarm";
 import { createPlayback } from "./ringing/playback";
@@ -20,12 +20,13 @@ const RETRY_DELAY_MS = MINUTE_MS;
 /** Creates the one runtime of a process. It calls no service until one of its methods is called. */
 export function createAppRuntime(services: Services): AppRuntime {
   const { repository, ringingHost, permissions, clock, random, logger } = services;
-  const attempt = createAttempt(logger);
+  const attemptStep = createAttemptStep(logger);
   const snapshots = createSnapshotStore();
   const store = createDataStore(repository);
   const fallbackAlarm = createFallbackAlarm(services);
   const playback = createPlayback(services, {
-    onToneAudible: () => void attempt("postponing the fallback alarm", fallbackAlarm.confirmTone),
+    onToneAudible: () =>
+      void attemptStep("postponing the fallback alarm", fallbackAlarm.confirmTone),
     onPreviewChange: (previewRingtoneId) => snapshots.publish({ previewRingtoneId }),
   });
   const queue = createRingQueue(services, playback, fallbackAlarm, snapshots);
@@ -33,7 +34,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const runSerially = pLimit(1);
   let stopTimer: (() => void) | null = null;
 
-  function enqueue<T>(operation: () => Promise<T>): Promise<T> {
+  function enqueueOperation<T>(operation: () => Promise<T>): Promise<T> {
     return runSerially(async () => {
       try {
         return await operation();
@@ -49,14 +50,14 @@ export function createAppRuntime(services: Services): AppRuntime {
   async function updateForegroundService(): Promise<void> {
     if (queue.getEntries().length > 0) {
       // Android may have refused the start when the ring began.
-      await attempt("starting the foreground service", () => ringingHost.startService());
+      await attemptStep("starting the foreground service", () => ringingHost.startService());
     } else if (runSerially.pendingCount === 0) {
-      await attempt("stopping the foreground service", () => ringingHost.stopService());
+      await attemptStep("stopping the foreground service", () => ringingHost.stopService());
     }
   }
 
   function reconcile(deliveredRing: Ring | null = null): Promise<void> {
-    return enqueue(() => reconciler.reconcile(deliveredRing));
+    return enqueueOperation(() => reconciler.reconcile(deliveredRing));
   }
 
   function restartTimer(): void {
@@ -72,8 +73,8 @@ export function createAppRuntime(services: Services): AppRuntime {
     subscribe: snapshots.subscribe,
     ...createCommands(
       (change) =>
-        enqueue(async () => {
-          await reconciler.execute(change);
+        enqueueOperation(async () => {
+          await reconciler.executeChange(change);
           return store.getData();
         }),
       random,
@@ -84,11 +85,11 @@ export function createAppRuntime(services: Services): AppRuntime {
     reconcile: () => reconcile(),
     handleDelivery(ring) {
       // Until the service runs, Android may freeze the process.
-      void attempt("starting the foreground service", () => ringingHost.startService());
+      void attemptStep("starting the foreground service", () => ringingHost.startService());
       return reconcile(ring);
     },
     handleSystemEvent: () =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         reconciler.requestRearm();
         await reconciler.reconcile(null);
         // The fallback deadline is a wall-clock time, which a change of the clock invalidates.

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { MONDAY_TO_FRIDAY } from "../support/calendar";
 import { startRinging } from "./scenes/ringingScenes";
 import { dragBy, getButton } from "./scenes/Scene";
 import { expect, test } from "./support/fixtures";
@@ -64,7 +65,7 @@ test.describe("Hold", () => {
 });
 
 test("Ringing is usable over an open confirmation", async ({ page, device }) => {
-  await device.createGroupWithAlarms("Work", [{ repeatDays: 31 }]);
+  await device.createGroupWithAlarms("Work", [{ repeatDays: MONDAY_TO_FRIDAY }]);
   await device.openApp();
   await dragBy(getButton(page, /^07:00/), -110);
   await page.mouse.up();

@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { MONDAY, WEDNESDAY } from "../support/calendar";
 import { dragBy, getButton } from "./scenes/Scene";
 import { expect, test } from "./support/fixtures";
-
-const MONDAY_AND_WEDNESDAY = 0b101;
 
 async function swipeRow(page: Page, distance: number): Promise<void> {
   await dragBy(getButton(page, /^23:55/), distance);
@@ -12,7 +11,7 @@ async function swipeRow(page: Page, distance: number): Promise<void> {
 
 test.beforeEach(async ({ device }) => {
   await device.createGroupWithAlarms("Work", [
-    { hour: 23, minute: 55, repeatDays: MONDAY_AND_WEDNESDAY },
+    { hour: 23, minute: 55, repeatDays: MONDAY | WEDNESDAY },
   ]);
   await device.openApp();
 });

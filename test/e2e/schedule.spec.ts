@@ -1,7 +1,6 @@
+import { MONDAY_TO_FRIDAY } from "../support/calendar";
 import { getButton, getCalendarDay } from "./scenes/Scene";
 import { expect, test } from "./support/fixtures";
-
-const MONDAY_TO_FRIDAY = 0b1_1111;
 
 test.beforeEach(async ({ device }) => {
   await device.setClock("2027-01-08T12:00:00Z");

@@ -21,7 +21,7 @@ export function createCommands(
   commit: (change: Change) => Promise<AppData>,
   random: RandomSource,
 ): Commands {
-  async function execute(change: Change): Promise<void> {
+  async function executeChange(change: Change): Promise<void> {
     await commit(change);
   }
 
@@ -30,30 +30,30 @@ export function createCommands(
       const id = random.createUuid();
       return getGroup(await commit((data, moment) => createGroup(data, id, name, moment)), id);
     },
-    renameGroup: (groupId, name) => execute((data) => renameGroup(data, groupId, name)),
-    moveGroup: (groupId, direction) => execute((data) => moveGroup(data, groupId, direction)),
-    switchGroup: (groupId, enabled) => execute((data) => switchGroup(data, groupId, enabled)),
+    renameGroup: (groupId, name) => executeChange((data) => renameGroup(data, groupId, name)),
+    moveGroup: (groupId, direction) => executeChange((data) => moveGroup(data, groupId, direction)),
+    switchGroup: (groupId, enabled) => executeChange((data) => switchGroup(data, groupId, enabled)),
     pauseGroup: (groupId, resumeDay) =>
-      execute((data, moment) => pauseGroup(data, groupId, resumeDay, moment)),
+      executeChange((data, moment) => pauseGroup(data, groupId, resumeDay, moment)),
     setGroupCollapsed: (groupId, collapsed) =>
-      execute((data) => updateGroup(data, groupId, { collapsed })),
-    deleteGroup: (groupId) => execute((data) => deleteGroup(data, groupId)),
+      executeChange((data) => updateGroup(data, groupId, { collapsed })),
+    deleteGroup: (groupId) => executeChange((data) => deleteGroup(data, groupId)),
 
     async saveAlarm(input) {
       const id = input.id ?? random.createUuid();
       return getAlarm(await commit((data, moment) => saveAlarm(data, id, input, moment)), id);
     },
     switchAlarm: (alarmId, enabled) =>
-      execute((data, moment) => updateAlarm(data, alarmId, { enabled }, moment)),
+      executeChange((data, moment) => updateAlarm(data, alarmId, { enabled }, moment)),
     async copyAlarm(alarmId) {
       const id = random.createUuid();
       return getAlarm(await commit((data, moment) => copyAlarm(data, alarmId, id, moment)), id);
     },
     setDaySkipped: (alarmIds, epochDay, isSkipped) =>
-      execute((data, moment) => setDaySkipped(data, alarmIds, epochDay, isSkipped, moment)),
-    deleteAlarm: (alarmId) => execute((data) => deleteAlarm(data, alarmId)),
+      executeChange((data, moment) => setDaySkipped(data, alarmIds, epochDay, isSkipped, moment)),
+    deleteAlarm: (alarmId) => executeChange((data) => deleteAlarm(data, alarmId)),
 
     updateSettings: (changes) =>
-      execute((data) => ({ ...data, settings: { ...data.settings, ...changes } })),
+      executeChange((data) => ({ ...data, settings: { ...data.settings, ...changes } })),
   };
 }

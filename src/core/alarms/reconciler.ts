@@ -1,5 +1,5 @@
 import type { Ring } from "../../models/Ring";
-import { createAttempt } from "../attempt";
+import { createAttemptStep } from "../attemptStep";
 import type { Services } from "../platform/services";
 import type { FallbackAlarm } from "../ringing/fallbackAlarm";
 import { createRingCollector } from "../ringing/ringCollector";
@@ -26,7 +26,7 @@ interface ReconcilerParts {
 /** The one path for every change: collect, change, clean up, publish. Calls must not overlap. */
 export interface Reconciler {
   /** Rejects if `change` was not committed. */
-  execute(change: Change): Promise<void>;
+  executeChange(change: Change): Promise<void>;
   /** The same steps with no change. Never rejects: a failure is logged and published. */
   reconcile(deliveredRing: Ring | null): Promise<void>;
   requestRearm(): void;
@@ -39,11 +39,11 @@ export function createReconciler(
   { store, queue, fallbackAlarm, snapshots }: ReconcilerParts,
 ): Reconciler {
   const { scheduler, ringingHost, permissions, clock, logger } = services;
-  const attempt = createAttempt(logger);
+  const attemptStep = createAttemptStep(logger);
   const triggers = createTriggerSync(services, store);
   const collector = createRingCollector(services, store, queue);
 
-  async function execute(change: Change): Promise<void> {
+  async function executeChange(change: Change): Promise<void> {
     const operation = await collectRings();
     try {
       await triggers.commitChange(change, operation);
@@ -55,12 +55,12 @@ export function createReconciler(
   async function reconcile(deliveredRing: Ring | null): Promise<void> {
     try {
       const operation = await collectRings();
-      await attempt("reading the device settings", readDeviceSettings);
+      await attemptStep("reading the device settings", readDeviceSettings);
       await cleanUpOperation(operation);
     } catch (error) {
       logger.logError("reading the alarms failed", error);
       await ringWithoutData(services, { collector, queue, fallbackAlarm }, deliveredRing);
-      await attempt("reading the device settings", readDeviceSettings);
+      await attemptStep("reading the device settings", readDeviceSettings);
       snapshots.publish({
         storageStatus: error instanceof SchemaTooNewError ? "tooNew" : "unreadable",
         nextRing: null,
@@ -76,7 +76,7 @@ export function createReconciler(
     await collector.collectFromData(operation);
     await queue.updateLockScreen();
     await updateFallbackTimes();
-    await attempt("storing the ring queue", store.flush);
+    await attemptStep("storing the ring queue", store.flush);
     return operation;
   }
 
@@ -87,10 +87,10 @@ export function createReconciler(
       // Before the cancellation: if the process dies between the two, the stale trigger still
       // starts a reconciliation before its fallback time.
       await updateFallbackTimes(),
-      await attempt("arming triggers", () => triggers.armExpected(operation)),
-      await attempt("storing the trigger ids", store.flush),
-      await attempt("cancelling triggers", triggers.cancelUnexpected),
-      await attempt("updating notifications", cleanUpNotifications),
+      await attemptStep("arming triggers", () => triggers.armExpected(operation)),
+      await attemptStep("storing the trigger ids", store.flush),
+      await attemptStep("cancelling triggers", triggers.cancelUnexpected),
+      await attemptStep("updating notifications", cleanUpNotifications),
     ];
     // Arming may have renewed ids.
     publishData(operation);
@@ -107,7 +107,7 @@ export function createReconciler(
   }
 
   function updateFallbackTimes(): Promise<boolean> {
-    return attempt("setting the fallback times", () =>
+    return attemptStep("setting the fallback times", () =>
       fallbackAlarm.setOccurrences(listExpectedIds(store.getData()).map(getTriggerInstantMs)),
     );
   }
@@ -146,5 +146,5 @@ export function createReconciler(
     return nextRing !== null && nextRing.occurrenceMs <= clock.getNowMs();
   }
 
-  return { execute, reconcile, requestRearm, hasDueRing };
+  return { executeChange, reconcile, requestRearm, hasDueRing };
 }

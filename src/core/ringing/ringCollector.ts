@@ -4,7 +4,7 @@ import { listDueRings, switchOffOneTimeAlarms, unscheduleRings } from "../alarms
 import { expireDates } from "../alarms/expireDates";
 import type { Operation } from "../alarms/Operation";
 import { listAffectedAlarmIds, planTriggers } from "../alarms/planTriggers";
-import { createAttempt } from "../attempt";
+import { createAttemptStep } from "../attemptStep";
 import type { AlarmNotification, Services } from "../platform/services";
 import type { DataStore } from "../storage/dataStore";
 import { getToday, type Moment } from "../time/Moment";
@@ -27,7 +27,7 @@ export function createRingCollector(
   store: DataStore,
   queue: RingQueue,
 ): RingCollector {
-  const attempt = createAttempt(logger);
+  const attemptStep = createAttemptStep(logger);
   let lastPlan: Moment | null = null;
 
   async function listNotifications(): Promise<AlarmNotification[]> {
@@ -56,7 +56,9 @@ export function createRingCollector(
     const missedIds = new Set(missedRings.map((ring) => ring.id));
     queue.add(newRings.filter((ring) => !missedIds.has(ring.id)));
     if (missedRings.length > 0) {
-      await attempt("reporting missed alarms", () => scheduler.showMissedNotification(missedRings));
+      await attemptStep("reporting missed alarms", () =>
+        scheduler.showMissedNotification(missedRings),
+      );
     }
     return missedRings;
   }

@@ -1,5 +1,5 @@
 import { compareRings, includesOccurrence, type Ring } from "../../models/Ring";
-import { createAttempt } from "../attempt";
+import { createAttemptStep } from "../attemptStep";
 import type { Services } from "../platform/services";
 import type { SnapshotStore } from "../snapshotStore";
 import type { FallbackAlarm } from "./fallbackAlarm";
@@ -27,12 +27,12 @@ export function createRingQueue(
   fallbackAlarm: FallbackAlarm,
   snapshots: SnapshotStore,
 ): RingQueue {
-  const attempt = createAttempt(logger);
+  const attemptStep = createAttemptStep(logger);
   let entries: readonly Ring[] = [];
   const dismissedRings: Ring[] = [];
 
   async function updateLockScreen(): Promise<void> {
-    await attempt("updating the lock screen", () =>
+    await attemptStep("updating the lock screen", () =>
       entries.length > 0 ? ringingHost.enterLockScreen() : ringingHost.leaveLockScreen(),
     );
   }
@@ -43,8 +43,8 @@ export function createRingQueue(
     const sortedRings = [...waitingRings, ...rings].sort(compareRings);
     entries = head ? [head, ...sortedRings] : sortedRings;
     if (!head) {
-      void attempt("starting the foreground service", () => ringingHost.startService());
-      void attempt("setting the fallback deadline", () => fallbackAlarm.postponeDeadline());
+      void attemptStep("starting the foreground service", () => ringingHost.startService());
+      void attemptStep("setting the fallback deadline", () => fallbackAlarm.postponeDeadline());
       playback.setRing(entries[0] ?? null);
     }
     snapshots.publish({ ringQueue: entries });
@@ -58,8 +58,8 @@ export function createRingQueue(
     playback.setRing(entries[0] ?? null);
     if (entries.length === 0) {
       await Promise.all([
-        attempt("clearing the fallback deadline", () => fallbackAlarm.clearDeadline()),
-        attempt("stopping the fallback alarm", () => ringingHost.stopFallbackAlarm()),
+        attemptStep("clearing the fallback deadline", () => fallbackAlarm.clearDeadline()),
+        attemptStep("stopping the fallback alarm", () => ringingHost.stopFallbackAlarm()),
         // Before the publication, so that Home never shows over the lock screen.
         updateLockScreen(),
       ]);

@@ -1,6 +1,6 @@
 import type { Ring } from "../../models/Ring";
 import { getTriggerInstantMs } from "../alarms/triggerId";
-import { createAttempt } from "../attempt";
+import { createAttemptStep } from "../attemptStep";
 import type { Services } from "../platform/services";
 import type { FallbackAlarm } from "./fallbackAlarm";
 import { isLate } from "./missedRings";
@@ -23,15 +23,15 @@ export async function ringWithoutData(
   { collector, queue, fallbackAlarm }: RingingParts,
   deliveredRing: Ring | null,
 ): Promise<void> {
-  const attempt = createAttempt(logger);
-  await attempt("collecting the notified alarms", () =>
+  const attemptStep = createAttemptStep(logger);
+  await attemptStep("collecting the notified alarms", () =>
     collector.collectFromNotifications(deliveredRing),
   );
   await queue.updateLockScreen();
-  await attempt("setting the fallback times", async () =>
+  await attemptStep("setting the fallback times", async () =>
     fallbackAlarm.setOccurrences((await scheduler.listTriggerIds()).map(getTriggerInstantMs)),
   );
-  await attempt("updating notifications", async () => {
+  await attemptStep("updating notifications", async () => {
     // The notification of a trigger that fired during this operation belongs to the next one.
     const notifications = (await scheduler.listAlarmNotifications()).filter(
       ({ ring }) => ring !== null && (queue.has(ring) || isLate(ring, clock.getNowMs())),

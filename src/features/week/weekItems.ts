@@ -1,12 +1,19 @@
 import type { WeekDay, WeekEntry } from "../../core/alarms/weekAhead";
+import type { EpochDay } from "../../models/EpochDay";
 import { NO_REPEAT } from "../../models/RepeatDays";
 
-/** One line of the week. A day without alarms has one line with no entry. */
+/**
+ * One line of the week. A day without alarms has one line with no entry. It holds only what the
+ * line shows, so that a skip leaves the items of other alarms equal.
+ */
 export interface WeekItem {
   readonly key: string;
-  readonly day: WeekDay;
+  readonly epochDay: EpochDay;
   readonly entry: WeekEntry | undefined;
-  readonly indexInDay: number;
+  readonly isDayStart: boolean;
+  readonly isDayEnd: boolean;
+  /** The entries that "Skip day" changes. Null except on the second line of a day. */
+  readonly skippableEntries: readonly WeekEntry[] | null;
 }
 
 export function listWeekItems(days: readonly WeekDay[]): WeekItem[] {
@@ -14,9 +21,11 @@ export function listWeekItems(days: readonly WeekDay[]): WeekItem[] {
     const entries = day.entries.length > 0 ? day.entries : [undefined];
     return entries.map((entry, indexInDay) => ({
       key: `${entry?.epochDay ?? day.epochDay}:${entry?.alarm.id ?? ""}`,
-      day,
+      epochDay: day.epochDay,
       entry,
-      indexInDay,
+      isDayStart: indexInDay === 0,
+      isDayEnd: indexInDay === entries.length - 1,
+      skippableEntries: indexInDay === 1 ? day.entries.filter(isSkippable) : null,
     }));
   });
 }

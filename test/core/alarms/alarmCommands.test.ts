@@ -4,7 +4,7 @@ import { EMPTY_APP_DATA, putAlarms, putGroups } from "../../../src/models/AppDat
 import { buildAlarm } from "../../builders/buildAlarm";
 import { buildAlarmInput } from "../../builders/buildAlarmInput";
 import { buildGroup } from "../../builders/buildGroup";
-import { MONDAY, MONDAY_TO_FRIDAY, WEDNESDAY } from "../support/days";
+import { MONDAY, MONDAY_TO_FRIDAY, WEDNESDAY } from "../../support/calendar";
 import { listArmedTimes, readStoredData } from "../support/phoneQueries";
 import { startWithAlarms } from "../support/startWithAlarms";
 

@@ -1,6 +1,6 @@
 import { formatCountdown } from "../../../src/core/time/format";
 import { EVERY_DAY } from "../../../src/models/RepeatDays";
-import { MONDAY, TUESDAY, WEDNESDAY } from "../support/days";
+import { MONDAY, TUESDAY, WEDNESDAY } from "../../support/calendar";
 import {
   isTonePlaying,
   listArmedTimes,

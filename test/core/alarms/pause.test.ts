@@ -1,10 +1,10 @@
 import { buildAlarmInput } from "../../builders/buildAlarmInput";
-import { MONDAY_TO_FRIDAY, toEpochDay } from "../support/days";
+import { MONDAY_TO_FRIDAY, parseEpochDay } from "../../support/calendar";
 import { listArmedTimes, readStoredData } from "../support/phoneQueries";
 import { startWithAlarms } from "../support/startWithAlarms";
 import { dismissRingsUntil } from "../support/userActions";
 
-const RESUME_DAY = toEpochDay("2027-01-18");
+const RESUME_DAY = parseEpochDay("2027-01-18");
 
 /** "Work" rings Monday to Friday at 06:30, and is paused on Friday 8 January until Monday 18. */
 async function startPaused() {
@@ -102,7 +102,7 @@ describe("a paused group", () => {
   test("moves its triggers when its date changes", async () => {
     const { phone, runtime, group } = await startPaused();
 
-    await runtime.pauseGroup(group.id, toEpochDay("2027-01-13"));
+    await runtime.pauseGroup(group.id, parseEpochDay("2027-01-13"));
 
     expect(listArmedTimes(phone)[0]).toBe("2027-01-13T06:30Z");
   });
@@ -121,7 +121,7 @@ test.each(["2027-01-10", "2027-01-11", "an invalid date"])(
   async (date) => {
     const { runtime, group } = await startWithAlarms([]);
 
-    const pause = runtime.pauseGroup(group.id, toEpochDay(date));
+    const pause = runtime.pauseGroup(group.id, parseEpochDay(date));
 
     await expect(pause).rejects.toMatchObject({ code: "dateNotInFuture" });
   },

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "../../../src/core/time/units";
 import type { TestPhone } from "../../fakes/createTestPhone";
-import { MONDAY_TO_FRIDAY, TUESDAY } from "../support/days";
+import { MONDAY_TO_FRIDAY, TUESDAY } from "../../support/calendar";
 import {
   isTonePlaying,
   listArmedTimes,

@@ -1,9 +1,9 @@
-import { MONDAY_TO_FRIDAY, toEpochDay } from "../support/days";
+import { MONDAY_TO_FRIDAY, parseEpochDay } from "../../support/calendar";
 import { listArmedTimes, readStoredData } from "../support/phoneQueries";
 import { startWithAlarms } from "../support/startWithAlarms";
 import { dismissRingsUntil } from "../support/userActions";
 
-const SKIPPED_DAY = toEpochDay("2027-01-13");
+const SKIPPED_DAY = parseEpochDay("2027-01-13");
 
 /** On Monday 11 January, an alarm for Monday to Friday skips Wednesday. */
 async function startWithSkip() {
@@ -55,7 +55,7 @@ test("skipping a whole day skips its repeating alarms and keeps its one-time ala
   ]);
   const alarmIds = alarms.map(({ id }) => id);
 
-  await runtime.setDaySkipped(alarmIds, toEpochDay("2027-01-12"), true);
+  await runtime.setDaySkipped(alarmIds, parseEpochDay("2027-01-12"), true);
 
   expect(await dismissRingsUntil(phone, "2027-01-13T00:00Z")).toEqual(["2027-01-12T08:00Z"]);
 });

@@ -3,7 +3,7 @@ import { EVERY_DAY } from "../../../src/models/RepeatDays";
 import { buildAlarmInput } from "../../builders/buildAlarmInput";
 import { buildRing } from "../../builders/buildRing";
 import type { TestPhone } from "../../fakes/createTestPhone";
-import { MONDAY_TO_FRIDAY } from "../support/days";
+import { MONDAY_TO_FRIDAY } from "../../support/calendar";
 import { listArmedTimes, listQueuedRings } from "../support/phoneQueries";
 import { startWithAlarms } from "../support/startWithAlarms";
 

@@ -3,7 +3,7 @@ import type { Alarm } from "../../../src/models/Alarm";
 import { createTable } from "../../../src/models/AppData";
 import { buildAlarm } from "../../builders/buildAlarm";
 import { buildGroup } from "../../builders/buildGroup";
-import { MONDAY, MONDAY_TO_FRIDAY, toEpochDay, WEDNESDAY } from "../support/days";
+import { MONDAY, MONDAY_TO_FRIDAY, parseEpochDay, WEDNESDAY } from "../../support/calendar";
 
 const MONDAY_NOON = { nowMs: Date.parse("2027-01-11T12:00Z"), timeZone: "UTC" };
 
@@ -18,7 +18,9 @@ function countEntries(week: ReturnType<typeof listWeek>): number[] {
 test("the week is today and the next seven days", () => {
   const days = listWeek([]).map(({ epochDay }) => epochDay);
 
-  expect(days).toEqual([11, 12, 13, 14, 15, 16, 17, 18].map((day) => toEpochDay(`2027-01-${day}`)));
+  expect(days).toEqual(
+    [11, 12, 13, 14, 15, 16, 17, 18].map((day) => parseEpochDay(`2027-01-${day}`)),
+  );
 });
 
 test.each([
@@ -32,7 +34,7 @@ test.each([
 
 test.each([
   ["nothing of a group that is off", null, [0, 0, 0, 0, 0, 0, 0, 0]],
-  ["a paused group from its resume date", toEpochDay("2027-01-15"), [0, 0, 0, 0, 1, 0, 0, 1]],
+  ["a paused group from its resume date", parseEpochDay("2027-01-15"), [0, 0, 0, 0, 1, 0, 0, 1]],
 ])("the week lists %s", (_description, resumeDay, expected) => {
   const alarm = buildAlarm({ repeatDays: MONDAY_TO_FRIDAY });
 
@@ -42,7 +44,7 @@ test.each([
 });
 
 test("a skipped occurrence is listed and marked", () => {
-  const epochDay = toEpochDay("2027-01-13");
+  const epochDay = parseEpochDay("2027-01-13");
 
   const week = listWeek([buildAlarm({ repeatDays: WEDNESDAY, skippedDays: [epochDay] })]);
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "../../../src/core/time/units";
-import { MONDAY, WEDNESDAY } from "../support/days";
+import { MONDAY, WEDNESDAY } from "../../support/calendar";
 import { isTonePlaying, listQueuedTimes } from "../support/phoneQueries";
 import { startWithAlarms } from "../support/startWithAlarms";
 import { dismissCurrentRing } from "../support/userActions";

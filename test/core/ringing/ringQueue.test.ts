@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "../../../src/core/time/units";
 import { buildAlarmInput } from "../../builders/buildAlarmInput";
-import { TUESDAY } from "../support/days";
+import { TUESDAY } from "../../support/calendar";
 import {
   isTonePlaying,
   listArmedTimes,

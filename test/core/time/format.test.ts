@@ -7,7 +7,7 @@ import {
   toCalendarDate,
 } from "../../../src/core/time/format";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../src/core/time/units";
-import { toEpochDay } from "../support/days";
+import { parseEpochDay } from "../../support/calendar";
 
 test.each([
   [3 * DAY_MS + 7 * HOUR_MS + 12 * MINUTE_MS, "in 3 d 7 h 12 m"],
@@ -33,11 +33,11 @@ test.each([
 });
 
 test("formatDate names the date whatever the zone of the process is", () => {
-  expect(formatDate(toEpochDay("2027-01-18"), "short")).toBe("Mon 18 Jan");
+  expect(formatDate(parseEpochDay("2027-01-18"), "short")).toBe("Mon 18 Jan");
 });
 
 test("fromCalendarDate is the inverse of toCalendarDate", () => {
-  const epochDay = toEpochDay("2027-03-28");
+  const epochDay = parseEpochDay("2027-03-28");
 
   expect(fromCalendarDate(toCalendarDate(epochDay))).toBe(epochDay);
 });

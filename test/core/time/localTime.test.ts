@@ -1,5 +1,5 @@
 import { toInstantMs, toLocalDateTime } from "../../../src/core/time/localTime";
-import { toEpochDay } from "../support/days";
+import { parseEpochDay } from "../../support/calendar";
 
 describe("toLocalDateTime", () => {
   test.each([
@@ -10,7 +10,7 @@ describe("toLocalDateTime", () => {
   ])("converts %s in %s", (instant, timeZone, date, hour, minute) => {
     const local = toLocalDateTime(Date.parse(instant), timeZone);
 
-    expect(local).toEqual({ epochDay: toEpochDay(date), hour, minute });
+    expect(local).toEqual({ epochDay: parseEpochDay(date), hour, minute });
   });
 });
 
@@ -18,13 +18,13 @@ describe("toInstantMs", () => {
   const time = { hour: 2, minute: 30 };
 
   test("moves a time in a daylight-saving gap forward by the length of the gap", () => {
-    const instantMs = toInstantMs(toEpochDay("2027-03-28"), time, "Europe/Berlin");
+    const instantMs = toInstantMs(parseEpochDay("2027-03-28"), time, "Europe/Berlin");
 
     expect(instantMs).toBe(Date.parse("2027-03-28T03:30+02:00"));
   });
 
   test("resolves a time that occurs twice to the first", () => {
-    const instantMs = toInstantMs(toEpochDay("2027-10-31"), time, "Europe/Berlin");
+    const instantMs = toInstantMs(parseEpochDay("2027-10-31"), time, "Europe/Berlin");
 
     expect(instantMs).toBe(Date.parse("2027-10-31T02:30+02:00"));
   });

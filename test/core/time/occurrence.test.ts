@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { getNextOccurrenceMs, listNextOccurrences } from "../../../src/core/time/occurrence";
 import { DAY_MS, MINUTE_MS } from "../../../src/core/time/units";
 import { EVERY_DAY } from "../../../src/models/RepeatDays";
-import { MONDAY, toEpochDay, WEDNESDAY } from "../support/days";
+import { MONDAY, parseEpochDay, WEDNESDAY } from "../../support/calendar";
 import vectors from "./next-occurrence.json";
 
 type Schedule = Parameters<typeof getNextOccurrenceMs>[0];
@@ -85,19 +85,19 @@ describe("listNextOccurrences", () => {
   test("lists one occurrence per selected weekday, soonest first", () => {
     const days = listDays({ repeatDays: MONDAY | WEDNESDAY });
 
-    expect(days).toEqual(["2027-01-13", "2027-01-18"].map(toEpochDay));
+    expect(days).toEqual(["2027-01-13", "2027-01-18"].map(parseEpochDay));
   });
 
   test("moves a skipped weekday to the following week", () => {
-    const skippedDays = [toEpochDay("2027-01-13")];
+    const skippedDays = [parseEpochDay("2027-01-13")];
 
     const days = listDays({ repeatDays: MONDAY | WEDNESDAY, skippedDays });
 
-    expect(days).toEqual(["2027-01-18", "2027-01-20"].map(toEpochDay));
+    expect(days).toEqual(["2027-01-18", "2027-01-20"].map(parseEpochDay));
   });
 
   test("starts a one-time schedule on firstDay", () => {
-    const firstDay = toEpochDay("2027-02-01");
+    const firstDay = parseEpochDay("2027-02-01");
 
     expect(listDays({ repeatDays: 0, firstDay })).toEqual([firstDay]);
   });

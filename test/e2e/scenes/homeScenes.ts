@@ -1,3 +1,4 @@
+import { MONDAY, MONDAY_TO_FRIDAY, WEDNESDAY } from "../../support/calendar";
 import {
   dragBy,
   getButton,
@@ -33,7 +34,9 @@ export const HOME_SCENES: Scene[] = [
   {
     name: "home-all-groups-off",
     async open(page, device) {
-      const [alarm] = await device.createGroupWithAlarms("Work", [{ repeatDays: 31 }]);
+      const [alarm] = await device.createGroupWithAlarms("Work", [
+        { repeatDays: MONDAY_TO_FRIDAY },
+      ]);
       await device.runCommand("switchGroup", alarm.groupId, false);
       await device.openApp();
       return page.getByText("All groups are off");
@@ -56,7 +59,7 @@ export const HOME_SCENES: Scene[] = [
     async open(page, device) {
       await device.set24HourFormat(false);
       await device.createGroupWithAlarms(LONGEST_GROUP_NAME, [
-        { hour: 10, minute: 48, repeatDays: 4, label: LONGEST_LABEL },
+        { hour: 10, minute: 48, repeatDays: WEDNESDAY, label: LONGEST_LABEL },
       ]);
       await device.runCommand("updateSettings", { showRemainingTime: true });
       await device.openApp();
@@ -128,7 +131,7 @@ export const HOME_SCENES: Scene[] = [
     async open(page, device) {
       await device.set24HourFormat(false);
       await device.createGroupWithAlarms(LONGEST_GROUP_NAME, [
-        { hour: 22, minute: 48, repeatDays: 5, label: LONGEST_LABEL },
+        { hour: 22, minute: 48, repeatDays: MONDAY | WEDNESDAY, label: LONGEST_LABEL },
         { hour: 18, minute: 5 },
       ]);
       await device.openApp();

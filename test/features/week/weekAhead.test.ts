@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildAlarm } from "../../builders/buildAlarm";
 import { buildGroup } from "../../builders/buildGroup";
-import { WEDNESDAY } from "../../support/calendar";
-import { pressButton, pressElement, queryButton } from "../../support/controls";
+import { MONDAY, WEDNESDAY } from "../../support/calendar";
+import { getButton, pressButton, pressElement, queryButton } from "../../support/controls";
 import { getAlarmRow, getHeader, selectMenuItem } from "../../support/home";
 import { type AppOptions, renderApp, type RenderedApp } from "../../support/renderApp";
 
@@ -85,5 +85,16 @@ describe("a day with several alarms", () => {
   it("is restored as a whole", async () => {
     await pressButton("Restore day, Wednesday, 13 January");
     expect(screen.queryByText("Skipped")).toBeNull();
+  });
+});
+
+describe("a skip among several alarms", () => {
+  it("renders only the line of its alarm", async () => {
+    const otherAlarm = buildAlarm({ id: "other", hour: 8, repeatDays: MONDAY });
+    await openWeek({ alarms: [WEDNESDAY_ALARM, otherAlarm] });
+    const previousProps = getButton(/^Skip 08:00/).props;
+    await pressButton(SKIP_GYM);
+    // A render gives a view a new props object.
+    expect(getButton(/^Skip 08:00/).props).toBe(previousProps);
   });
 });

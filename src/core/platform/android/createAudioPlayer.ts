@@ -1,6 +1,6 @@
 import Sound from "react-native-sound";
 
-import { createAttempt } from "../../attempt";
+import { createAttemptStep } from "../../attemptStep";
 import { SECOND_MS } from "../../time/units";
 import type { AudioPlayer, Logger, PlaybackRequest } from "../services";
 import NativeAlarmSystem from "./specs/NativeAlarmSystem";
@@ -11,19 +11,19 @@ const LOAD_TIMEOUT_MS = 10 * SECOND_MS;
 const LOOP_FOREVER = -1;
 
 export function createAudioPlayer(logger: Logger): AudioPlayer {
-  const attempt = createAttempt(logger);
+  const attemptStep = createAttemptStep(logger);
   let stopLoop: (() => void) | null = null;
 
   /** The gain is relative to the alarm stream's level, so that level has to be the maximum. */
   function raiseVolume(): void {
-    void attempt("raising the alarm volume", () => NativeAlarmSystem.raiseAlarmVolume());
+    void attemptStep("raising the alarm volume", () => NativeAlarmSystem.raiseAlarmVolume());
   }
 
   function stop(): void {
     if (!stopLoop) return;
     stopLoop();
     stopLoop = null;
-    void attempt("restoring the alarm volume", () => NativeAlarmSystem.restoreAlarmVolume());
+    void attemptStep("restoring the alarm volume", () => NativeAlarmSystem.restoreAlarmVolume());
   }
 
   return {

@@ -1,6 +1,6 @@
 import notifee from "@notifee/react-native";
 
-import { createAttempt } from "../../attempt";
+import { createAttemptStep } from "../../attemptStep";
 import type { Logger, RingingHost } from "../services";
 import type { Channels } from "./channels";
 import { buildServiceNotification } from "./notifications";
@@ -19,7 +19,7 @@ export type ForegroundService = Pick<RingingHost, "startService" | "stopService"
  * for as long as it does.
  */
 export function createForegroundService(channels: Channels, logger: Logger): ForegroundService {
-  const attempt = createAttempt(logger);
+  const attemptStep = createAttemptStep(logger);
   let isRequested = false;
   /** True from the request to Notifee until the end of the runner. */
   let isLaunched = false;
@@ -44,10 +44,10 @@ export function createForegroundService(channels: Channels, logger: Logger): For
 
   notifee.registerForegroundService(async () => {
     while (isRequested) await waitForStopRequest();
-    await attempt("stopping the foreground service", () => notifee.stopForegroundService());
+    await attemptStep("stopping the foreground service", () => notifee.stopForegroundService());
     await new Promise((resolve) => setTimeout(resolve, SERVICE_SHUTDOWN_MS));
     isLaunched = false;
-    if (isRequested) void attempt("restarting the foreground service", launchService);
+    if (isRequested) void attemptStep("restarting the foreground service", launchService);
   });
 
   return {

@@ -2,7 +2,7 @@ import notifee, { type Event, EventType } from "@notifee/react-native";
 import { AppRegistry } from "react-native";
 
 import type { AppRuntime } from "../../AppRuntime";
-import { createAttempt } from "../../attempt";
+import { createAttemptStep } from "../../attemptStep";
 import { KOTLIN_NAMES } from "./nativeNames";
 import { isPostedByTrigger, readRing } from "./notifications";
 
@@ -10,11 +10,11 @@ type EventRuntime = Pick<AppRuntime, "reconcile" | "handleDelivery" | "handleSys
 
 /** Call it while the bundle loads: an event can start the process with no activity. */
 export function registerEventHandlers(runtime: EventRuntime): void {
-  const attempt = createAttempt(runtime.logger);
+  const attemptStep = createAttemptStep(runtime.logger);
 
   // React Native never reports a headless task that rejects as finished.
   async function handleEvent(event: Event): Promise<void> {
-    await attempt(`handling Notifee event type ${event.type}`, () => dispatchEvent(runtime, event));
+    await attemptStep(`handling Notifee event type ${event.type}`, () => dispatchEvent(runtime, event));
   }
 
   notifee.onBackgroundEvent(handleEvent);

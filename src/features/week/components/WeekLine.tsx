@@ -1,3 +1,5 @@
+import isEqual from "fast-deep-equal";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,7 +9,7 @@ import { formatDate } from "../../../core/time/format";
 import { MIN_TOUCH_SIZE, radius, spacing } from "../../../theme/spacing";
 import { createThemedStyles, useColors } from "../../../theme/themes";
 import { NUMERAL_MAX_FONT_SCALE } from "../../../theme/typography";
-import { isSkippable, type WeekItem } from "../weekItems";
+import type { WeekItem } from "../weekItems";
 import { SkipButton } from "./SkipButton";
 import { WeekEntryView } from "./WeekEntryView";
 
@@ -19,29 +21,33 @@ interface WeekLineProps {
 }
 
 /** The first line of a day shows its date, and the second its "Skip day". */
-export function WeekLine({ item, isToday, isFirst, isLast }: WeekLineProps) {
+export const WeekLine = memo(function WeekLineView({
+  item,
+  isToday,
+  isFirst,
+  isLast,
+}: WeekLineProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { day, entry, indexInDay } = item;
-  const skippableEntries = indexInDay === 1 ? day.entries.filter(isSkippable) : [];
+  const { epochDay, entry, isDayStart, isDayEnd, skippableEntries } = item;
 
   return (
     <View
       style={[
         styles.line,
-        indexInDay === 0 && styles.dayStart,
-        indexInDay >= day.entries.length - 1 && styles.dayEnd,
-        isFirst ? styles.first : indexInDay === 0 && styles.divided,
+        isDayStart && styles.dayStart,
+        isDayEnd && styles.dayEnd,
+        isFirst ? styles.first : isDayStart && styles.divided,
         isLast && styles.last,
       ]}
     >
       <View style={styles.dateColumn}>
-        {indexInDay === 0 && (
+        {isDayStart && (
           <View
             accessible
             role="heading"
-            aria-label={formatDate(day.epochDay, "long")}
+            aria-label={formatDate(epochDay, "long")}
             style={styles.date}
           >
             <AppText
@@ -49,19 +55,19 @@ export function WeekLine({ item, isToday, isFirst, isLast }: WeekLineProps) {
               color={isToday ? "primary" : "onSurfaceVariant"}
               maxFontSizeMultiplier={NUMERAL_MAX_FONT_SCALE}
             >
-              {isToday ? t("week.today") : formatDate(day.epochDay, "weekday")}
+              {isToday ? t("week.today") : formatDate(epochDay, "weekday")}
             </AppText>
             <AppText
               variant="smallTime"
               color={isToday ? "primary" : "onSurface"}
               maxFontSizeMultiplier={NUMERAL_MAX_FONT_SCALE}
             >
-              {formatDate(day.epochDay, "dayOfMonth")}
+              {formatDate(epochDay, "dayOfMonth")}
             </AppText>
           </View>
         )}
-        {skippableEntries.length > 1 && (
-          <SkipButton entries={skippableEntries} epochDay={day.epochDay} />
+        {skippableEntries && skippableEntries.length > 1 && (
+          <SkipButton entries={skippableEntries} epochDay={epochDay} />
         )}
       </View>
       {entry ? (
@@ -74,7 +80,7 @@ export function WeekLine({ item, isToday, isFirst, isLast }: WeekLineProps) {
       )}
     </View>
   );
-}
+}, isEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   line: {

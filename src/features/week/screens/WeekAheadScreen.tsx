@@ -35,7 +35,7 @@ export function WeekAheadScreen({ navigation }: ScreenProps<"WeekAhead">) {
         renderItem={({ item, index }) => (
           <WeekLine
             item={item}
-            isToday={item.day.epochDay === getToday(moment)}
+            isToday={item.epochDay === getToday(moment)}
             isFirst={index === 0}
             isLast={index === items.length - 1}
           />

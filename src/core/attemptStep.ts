@@ -1,9 +1,9 @@
 import type { Logger } from "./platform/services";
 
 /** Runs a step whose failure must not stop the steps after it. Resolves with false if it failed. */
-export type Attempt = (stepName: string, step: () => Promise<unknown>) => Promise<boolean>;
+export type AttemptStep = (stepName: string, step: () => Promise<unknown>) => Promise<boolean>;
 
-export function createAttempt(logger: Logger): Attempt {
+export function createAttemptStep(logger: Logger): AttemptStep {
   return async (stepName, step) => {
     try {
       await step();
