@@ -1,8 +1,8 @@
 import type { Alarm } from "../../models/Alarm";
 import { type AppData, getGroup } from "../../models/AppData";
-import { DAYS_PER_WEEK, type EpochDay } from "../../models/EpochDay";
+import { DAYS_PER_WEEK, type EpochDay, getWeekdayIndex } from "../../models/EpochDay";
 import type { Group } from "../../models/Group";
-import { NO_REPEAT } from "../../models/RepeatDays";
+import { NO_REPEAT, toggleWeekday } from "../../models/RepeatDays";
 import { compareIsoStrings } from "../../models/text";
 import { getToday, type Moment } from "../time/Moment";
 import {
@@ -40,7 +40,8 @@ export function listWeekAhead(data: Pick<AppData, "groups" | "alarms">, moment: 
     const group = getGroup(data, alarm.groupId);
     const schedule = getActiveSchedule(alarm, group);
     if (!schedule) continue;
-    for (const { epochDay, instantMs } of listTwoRounds({ ...schedule, skippedDays: [] }, moment)) {
+    const occurrences = listWeekOccurrences({ ...schedule, skippedDays: [] }, moment, today);
+    for (const { epochDay, instantMs } of occurrences) {
       const isSkipped = alarm.skippedDays.includes(epochDay);
       const day = days[Math.max(0, epochDay - today)];
       day?.entries.push({ epochDay, instantMs, alarm, group, isSkipped });
@@ -52,10 +53,15 @@ export function listWeekAhead(data: Pick<AppData, "groups" | "alarms">, moment: 
   return days;
 }
 
-/** Eight days hold today's weekday twice, so a repeating schedule needs its second round too. */
-function listTwoRounds(schedule: Schedule, { nowMs, timeZone }: Moment): Occurrence[] {
-  const firstRound = listNextOccurrences(schedule, nowMs, timeZone);
-  const lastOccurrence = firstRound.at(-1);
-  if (!lastOccurrence || schedule.repeatDays === NO_REPEAT) return firstRound;
-  return [...firstRound, ...listNextOccurrences(schedule, lastOccurrence.instantMs, timeZone)];
+/** Eight days hold today's weekday twice, so an occurrence today is followed by its repeat. */
+function listWeekOccurrences(schedule: Schedule, moment: Moment, today: EpochDay): Occurrence[] {
+  const occurrences = listNextOccurrences(schedule, moment.nowMs, moment.timeZone);
+  if (schedule.repeatDays === NO_REPEAT) return occurrences;
+  const repeats = occurrences
+    .filter(({ epochDay }) => epochDay <= today)
+    .flatMap(({ epochDay, instantMs }) => {
+      const repeatDays = toggleWeekday(NO_REPEAT, getWeekdayIndex(epochDay));
+      return listNextOccurrences({ ...schedule, repeatDays }, instantMs, moment.timeZone);
+    });
+  return [...occurrences, ...repeats];
 }
