@@ -1,6 +1,7 @@
 import { cp } from "node:fs/promises";
 
 import { ALL_SCENES } from "../e2e/scenes/allScenes";
+import { expectNoAxeViolation } from "../e2e/support/expectNoAxeViolation";
 import { expect, test } from "../e2e/support/fixtures";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
@@ -29,7 +30,7 @@ test.use({ deviceScaleFactor: 2 });
 
 for (const scene of ALL_SCENES) {
   test.describe(() => {
-    test.use({ isFreshInstall: scene.isFreshInstall ?? false });
+    test.use(scene.options ?? {});
 
     test(scene.name, async ({ page, device }) => {
       await expect(await scene.open(page, device)).toBeVisible();
@@ -41,6 +42,11 @@ for (const scene of ALL_SCENES) {
         await page.screenshot({ path });
         if (DOCUMENTED_VARIANTS[scene.name] === name)
           await cp(path, `docs/images/${scene.name}.png`);
+      }
+      await page.setViewportSize({ width: 390, height: 844 });
+      for (const colorScheme of ["dark", "light"] as const) {
+        await page.emulateMedia({ colorScheme });
+        await expectNoAxeViolation(page);
       }
     });
   });

@@ -2,10 +2,13 @@ import type { Locator, Page } from "@playwright/test";
 
 import type { DeviceDriver } from "../support/createDeviceDriver";
 
-/** One screen or state. The screenshots and the accessibility tests share the list of them. */
+/** One screen or state. */
 export interface Scene {
   readonly name: string;
-  readonly isFreshInstall?: boolean;
+  /** `npm test` runs axe on the scene that stands for each screen; the screenshots run it on all. */
+  readonly representsScreen?: boolean;
+  /** Options of the `test` fixtures. */
+  readonly options?: { isFreshInstall?: boolean; expectedError?: string };
   /** Brings the app to the state. Resolves with an element that only that state shows. */
   open(page: Page, device: DeviceDriver): Promise<Locator>;
 }

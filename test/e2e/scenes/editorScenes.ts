@@ -11,6 +11,7 @@ async function openEditor(page: Page, device: DeviceDriver): Promise<void> {
 export const EDITOR_SCENES: Scene[] = [
   {
     name: "editor",
+    representsScreen: true,
     async open(page, device) {
       await openEditor(page, device);
       return page.getByText("Edit alarm");
@@ -92,6 +93,7 @@ export const EDITOR_SCENES: Scene[] = [
   },
   {
     name: "ringtone-picker",
+    representsScreen: true,
     async open(page, device) {
       await openEditor(page, device);
       await getButton(page, /^Ringtone/).click();

@@ -18,6 +18,7 @@ async function submitNewGroup(page: Page, name: string): Promise<void> {
 export const GROUP_SCENES: Scene[] = [
   {
     name: "group-name-used",
+    representsScreen: true,
     async open(page, device) {
       await device.createGroupWithAlarms("Workdays", [{}]);
       await device.openApp();
@@ -39,6 +40,7 @@ export const GROUP_SCENES: Scene[] = [
   },
   {
     name: "group-options",
+    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       await getButton(page, "Options for Weekend").click();
@@ -54,6 +56,7 @@ export const GROUP_SCENES: Scene[] = [
   },
   {
     name: "group-pause",
+    representsScreen: true,
     async open(page, device) {
       await chooseGroupOption(page, device, "Pause until…");
       return page.getByText("Next rings Mon 18 Jan, 06:30");

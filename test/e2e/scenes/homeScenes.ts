@@ -11,6 +11,7 @@ import {
 export const HOME_SCENES: Scene[] = [
   {
     name: "home",
+    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       return page.getByText("Tue 06:30");
@@ -21,6 +22,14 @@ export const HOME_SCENES: Scene[] = [
     async open(page, device) {
       await device.openApp();
       return page.getByText("Create your first group");
+    },
+  },
+  {
+    name: "home-empty-group",
+    async open(page, device) {
+      await device.createGroupWithAlarms("Travel", []);
+      await device.openApp();
+      return getButton(page, "Add alarm to Travel");
     },
   },
   {
@@ -93,6 +102,7 @@ export const HOME_SCENES: Scene[] = [
   },
   {
     name: "home-delete-alarm",
+    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       await dragBy(getButton(page, /^06:30/), -120);
@@ -119,6 +129,7 @@ export const HOME_SCENES: Scene[] = [
   },
   {
     name: "week-ahead",
+    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       await getButton(page, /^Next alarm/).click();

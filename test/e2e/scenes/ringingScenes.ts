@@ -17,6 +17,7 @@ export async function startRinging(
 export const RINGING_SCENES: Scene[] = [
   {
     name: "ringing-slide",
+    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "slide");
       return page.getByRole("slider");
@@ -24,6 +25,7 @@ export const RINGING_SCENES: Scene[] = [
   },
   {
     name: "ringing-math",
+    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "math");
       await getButton(page, "1").click({ clickCount: 2 });
@@ -41,6 +43,7 @@ export const RINGING_SCENES: Scene[] = [
   },
   {
     name: "ringing-tap",
+    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "tap");
       for (const count of [10, 9, 8])
@@ -50,6 +53,7 @@ export const RINGING_SCENES: Scene[] = [
   },
   {
     name: "ringing-hold",
+    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "hold", 2);
       return page.getByText("1 more alarm waiting");

@@ -6,6 +6,8 @@ import { createDeviceDriver, type DeviceDriver } from "./createDeviceDriver";
 interface Fixtures {
   /** If false, `device` starts with every permission granted and the prompt acknowledged. */
   isFreshInstall: boolean;
+  /** The text of an error that the test causes on purpose. */
+  expectedError: string | undefined;
   /** The simulated phone, on Monday 2027-01-11 at 12:00 UTC. The app is not open yet. */
   device: DeviceDriver;
   /** Fails the test if any of its pages logs or throws an error. */
@@ -17,9 +19,10 @@ const BACK_HANDLER_MESSAGE = "BackHandler is not supported on web and should not
 
 export const test = baseTest.extend<Fixtures>({
   isFreshInstall: [false, { option: true }],
+  expectedError: [undefined, { option: true }],
 
   browserErrorCheck: [
-    async ({ context }, runTest) => {
+    async ({ context, expectedError }, runTest) => {
       const errors: string[] = [];
       context.on("weberror", (webError) => errors.push(String(webError.error())));
       context.on("console", (message) => {
@@ -28,7 +31,10 @@ export const test = baseTest.extend<Fixtures>({
         }
       });
       await runTest();
-      expect(errors, "errors in the browser").toEqual([]);
+      const unexpectedErrors = errors.filter(
+        (text) => !(expectedError && text.includes(expectedError)),
+      );
+      expect(unexpectedErrors, "errors in the browser").toEqual([]);
     },
     { auto: true },
   ],
