@@ -26,6 +26,7 @@ function defineNumerals(fontFamily: string, fontSize: number, lineHeight: number
 
 export const typography = {
   ringingTime: defineNumerals(fontFamilies.light, 104, 116),
+  narrowRingingTime: defineNumerals(fontFamilies.light, 84, 96),
   compactRingingTime: defineNumerals(fontFamilies.light, 64, 74),
   editorTime: defineNumerals(fontFamilies.regular, 60, 76),
   headerTime: { ...defineNumerals(fontFamilies.regular, 48, 56), letterSpacing: -1 },

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     columnGap: spacing.md,
   },
-  numerals: { ...typography.headerTime, fontSize: 44, lineHeight: 62, color: skyColors.text },
+  numerals: { ...typography.narrowHeaderTime, fontSize: 44, lineHeight: 62, color: skyColors.text },
   shortNumerals: { fontSize: 32, lineHeight: 44 },
   answer: {
     minWidth: 104,

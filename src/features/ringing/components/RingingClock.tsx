@@ -30,7 +30,7 @@ export function RingingClock({ label, detail, alarmTime, isCompact }: RingingClo
     alarmTime &&
     getMinuteOfDay(alarmTime) !== getMinuteOfDay(now) &&
     t("ringing.setFor", { time: formatTimeOfDay(alarmTime, is24Hour) });
-  const fitsLargeTime = !isCompact && (is24Hour || !isNarrow);
+  const largeVariant = is24Hour && !isNarrow ? "ringingTime" : "narrowRingingTime";
 
   return (
     <View accessible>
@@ -39,7 +39,7 @@ export function RingingClock({ label, detail, alarmTime, isCompact }: RingingClo
       )}
       <TimeText
         time={now}
-        variant={fitsLargeTime ? "ringingTime" : "compactRingingTime"}
+        variant={isCompact || (isNarrow && !is24Hour) ? "compactRingingTime" : largeVariant}
         style={styles.primary}
       />
       <Text style={[isShort ? typography.subtitle : typography.headline, styles.primary]}>

@@ -33,9 +33,9 @@ export function WeekEntryView({ entry }: WeekEntryViewProps) {
         <TimeText
           time={time}
           variant="smallTime"
-          style={[isSkipped ? styles.skippedTime : styles.time]}
+          style={[isSkipped ? styles.skippedTime : styles.time, !is24Hour && styles.wideTime]}
         />
-        <View style={[styles.text, !is24Hour && styles.wideText]}>
+        <View style={styles.text}>
           <AppText
             variant="secondary"
             color={isSkipped ? "onSurfaceVariant" : "onSurface"}
@@ -81,8 +81,8 @@ const useStyles = createThemedStyles((colors) => ({
     textDecorationLine: "line-through",
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
-  // Beside a 12-hour time too little width remains, so the text wraps below it sooner.
-  wideText: { flexBasis: 96 },
+  // The width of "10:00 PM" and a margin, so that all lines of a 12-hour week wrap alike.
+  wideTime: { minWidth: 104 },
   action: { minWidth: 76, alignItems: "flex-end" },
   once: { paddingHorizontal: spacing.md },
 }));
