@@ -17,6 +17,8 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup.js", "<rootDir>/test/setup/mockSafeArea.js"],
   transform: { "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js" },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`],
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: "100%",
   // The first test that renders the app transforms every library when the cache is empty.
   testTimeout: 120_000,
   collectCoverageFrom: ["src/**/*.{ts,tsx}"],

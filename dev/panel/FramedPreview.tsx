@@ -1,10 +1,10 @@
 import "./frame.css";
 
+import { useColorSchemeSetting } from "./colorSchemeSetting";
 import { DevicePanel } from "./DevicePanel";
 import { formatInstant } from "./formatInstant";
 import { PanelIcon } from "./PanelIcon";
 import { THEME_VARIABLES } from "./themeVariables";
-import { useColorSchemeSetting } from "./colorSchemeSetting";
 import { useDeviceConnection } from "./useDeviceConnection";
 
 /**

@@ -4,12 +4,13 @@ import { BackHandler } from "react-native";
 import { createRootComponent } from "../../src/app/createRootComponent";
 import { createAppRuntime } from "../../src/core/createAppRuntime";
 import { buildAlarm } from "../builders/buildAlarm";
+import { createSeededPhone } from "../fakes/createSeededPhone";
 import type { TestPhone } from "../fakes/createTestPhone";
 import { allowConsoleMessage } from "../support/consoleGuard";
 import { pressButton, queryAlert, queryButton, queryHeading } from "../support/controls";
 import { pressBack } from "../support/device";
 import { listAlarmTimes, openAlarm } from "../support/home";
-import { createSeededPhone, launchApp, renderApp, restartApp } from "../support/renderApp";
+import { launchApp, renderApp, restartApp } from "../support/renderApp";
 import {
   queryRingingScreen,
   renderRingingApp,

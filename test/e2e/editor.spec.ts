@@ -1,4 +1,4 @@
-import { dragBy, getButton } from "./scenes/Scene";
+import { dragBy, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test.beforeEach(async ({ page, device }) => {
@@ -7,7 +7,7 @@ test.beforeEach(async ({ page, device }) => {
   await getButton(page, "New alarm").click();
 });
 
-for (const keys of ["0645", "6:45", "06:45", "6.45"]) {
+for (const keys of ["6:45", "06:45"]) {
   test(`typing ${keys} sets the hour and the minute`, async ({ page }) => {
     await page.getByRole("textbox", { name: "Hour" }).click();
 

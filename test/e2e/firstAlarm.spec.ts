@@ -1,4 +1,4 @@
-import { dragBy, getButton } from "./scenes/Scene";
+import { dragBy, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test.use({ isFreshInstall: true });

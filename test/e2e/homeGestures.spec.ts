@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { MONDAY, WEDNESDAY } from "../support/calendar";
-import { dragBy, getButton } from "./scenes/Scene";
+import { dragBy, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 async function swipeRow(page: Page, distance: number): Promise<void> {

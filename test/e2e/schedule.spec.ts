@@ -1,5 +1,5 @@
 import { MONDAY_TO_FRIDAY } from "../support/calendar";
-import { getButton, getCalendarDay } from "./scenes/Scene";
+import { getButton, getCalendarDay } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test.beforeEach(async ({ device }) => {

@@ -1,8 +1,8 @@
 import { cp } from "node:fs/promises";
 
-import { ALL_SCENES } from "../e2e/scenes/allScenes";
-import { expectNoAxeViolation } from "../e2e/support/expectNoAxeViolation";
 import { expect, test } from "../e2e/support/fixtures";
+import { expectNoAxeViolation } from "./expectNoAxeViolation";
+import { ALL_SCENES } from "./scenes/allScenes";
 
 const OUTPUT_DIRECTORY = "build/screenshots";
 /** Longer than every transition of the app. */
@@ -32,7 +32,7 @@ for (const scene of ALL_SCENES) {
   test.describe(() => {
     test.use(scene.options ?? {});
 
-    test(scene.name, async ({ page, device }) => {
+    test(`${scene.name} is captured and has no serious axe violation`, async ({ page, device }) => {
       await expect(await scene.open(page, device)).toBeVisible();
       for (const { name, colorScheme, width, height } of VARIANTS) {
         await page.emulateMedia({ colorScheme });

@@ -5,21 +5,9 @@ import "./device";
 import { render, screen } from "@testing-library/react-native";
 
 import { createRootComponent } from "../../src/app/createRootComponent";
-import type { Alarm } from "../../src/models/Alarm";
-import { createTable } from "../../src/models/AppData";
-import type { Group } from "../../src/models/Group";
-import type { Settings } from "../../src/models/Settings";
-import { buildGroup } from "../builders/buildGroup";
-import { createTestPhone, type TestPhone, type TestPhoneOptions } from "../fakes/createTestPhone";
+import { type AppOptions, createSeededPhone } from "../fakes/createSeededPhone";
+import type { TestPhone } from "../fakes/createTestPhone";
 import { actAndSettle } from "./time";
-
-export interface AppOptions extends TestPhoneOptions {
-  /** The default is the group of `buildGroup` if there are alarms, and none otherwise. */
-  readonly groups?: readonly Group[];
-  readonly alarms?: readonly Alarm[];
-  /** By default the permission prompt has been acknowledged. */
-  readonly settings?: Partial<Settings>;
-}
 
 export interface RenderedApp extends TestPhone {
   /** Mounts the screens again in the same process, as Android may on a configuration change. */
@@ -29,21 +17,6 @@ export interface RenderedApp extends TestPhone {
 /** Opens the app on a test phone whose database holds the given rows. */
 export async function renderApp(options: AppOptions = {}): Promise<RenderedApp> {
   return launchApp(await createSeededPhone(options));
-}
-
-/** The first half of `renderApp`, for a test that changes the phone before the app opens. */
-export async function createSeededPhone(options: AppOptions = {}): Promise<TestPhone> {
-  const { alarms = [], groups = alarms.length > 0 ? [buildGroup()] : [], settings } = options;
-  const phone = createTestPhone(options);
-  const { repository } = phone.services;
-  const stored = await repository.load();
-  await repository.save(stored, {
-    ...stored,
-    groups: createTable(groups),
-    alarms: createTable(alarms),
-    settings: { ...stored.settings, permissionsAcknowledged: true, ...settings },
-  });
-  return phone;
 }
 
 export async function launchApp(phone: TestPhone): Promise<RenderedApp> {

@@ -5,6 +5,7 @@ import type { Group } from "../../../src/models/Group";
 import { NO_REPEAT } from "../../../src/models/RepeatDays";
 import { buildAlarm } from "../../builders/buildAlarm";
 import { buildGroup } from "../../builders/buildGroup";
+import { type AppOptions } from "../../fakes/createSeededPhone";
 import { MONDAY, WEDNESDAY } from "../../support/calendar";
 import {
   enterText,
@@ -18,7 +19,7 @@ import {
 } from "../../support/controls";
 import { pressBack } from "../../support/device";
 import { selectGroupOption } from "../../support/home";
-import { type AppOptions, renderApp, type RenderedApp } from "../../support/renderApp";
+import { renderApp, type RenderedApp } from "../../support/renderApp";
 import { listStoredAlarms } from "../../support/storedData";
 import { actAndSettle } from "../../support/time";
 

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { Backdrop } from "../../../src/components/Backdrop";
 import { buildAlarm } from "../../builders/buildAlarm";
 import { buildGroup } from "../../builders/buildGroup";
+import { type AppOptions } from "../../fakes/createSeededPhone";
 import {
   enterText,
   getButton,
@@ -16,7 +17,7 @@ import {
 } from "../../support/controls";
 import { generateData } from "../../support/generateData";
 import { listAlarmTimes, listGroupNames, selectGroupOption } from "../../support/home";
-import { type AppOptions, renderApp, type RenderedApp, restartApp } from "../../support/renderApp";
+import { renderApp, type RenderedApp, restartApp } from "../../support/renderApp";
 import { listStoredAlarms } from "../../support/storedData";
 import { queryToast, SAVE_FAILED } from "../../support/toast";
 

@@ -2,10 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { buildAlarm } from "../../builders/buildAlarm";
 import { buildGroup } from "../../builders/buildGroup";
+import { type AppOptions } from "../../fakes/createSeededPhone";
 import { MONDAY, WEDNESDAY } from "../../support/calendar";
 import { getButton, pressButton, pressElement, queryButton } from "../../support/controls";
 import { getAlarmRow, getHeader, selectMenuItem } from "../../support/home";
-import { type AppOptions, renderApp, type RenderedApp } from "../../support/renderApp";
+import { renderApp, type RenderedApp } from "../../support/renderApp";
 
 const WEDNESDAY_ALARM = buildAlarm({ repeatDays: WEDNESDAY, label: "Gym" });
 const SKIP_GYM = "Skip 07:00 Gym on Wednesday, 13 January";

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
-import type { DeviceDriver } from "../support/createDeviceDriver";
-import { getButton, getCalendarDay, openSampleHome, type Scene } from "./Scene";
+import { getButton, getCalendarDay } from "../../e2e/support/controls";
+import type { DeviceDriver } from "../../e2e/support/createDeviceDriver";
+import { openSampleHome, type Scene } from "./Scene";
 
 async function chooseGroupOption(page: Page, device: DeviceDriver, option: string): Promise<void> {
   await openSampleHome(device);
@@ -18,7 +19,6 @@ async function submitNewGroup(page: Page, name: string): Promise<void> {
 export const GROUP_SCENES: Scene[] = [
   {
     name: "group-name-used",
-    representsScreen: true,
     async open(page, device) {
       await device.createGroupWithAlarms("Workdays", [{}]);
       await device.openApp();
@@ -40,7 +40,6 @@ export const GROUP_SCENES: Scene[] = [
   },
   {
     name: "group-options",
-    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       await getButton(page, "Options for Weekend").click();
@@ -56,7 +55,6 @@ export const GROUP_SCENES: Scene[] = [
   },
   {
     name: "group-pause",
-    representsScreen: true,
     async open(page, device) {
       await chooseGroupOption(page, device, "Pause until…");
       return page.getByText("Next rings Mon 18 Jan, 06:30");

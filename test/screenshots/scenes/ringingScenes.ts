@@ -1,23 +1,10 @@
-import type { DismissMethod } from "../../../src/models/Alarm";
-import type { DeviceDriver } from "../support/createDeviceDriver";
-import { dragBy, getButton, LONGEST_GROUP_NAME, LONGEST_LABEL, type Scene } from "./Scene";
-
-/** Rings `alarmCount` alarms at 06:30. */
-export async function startRinging(
-  device: DeviceDriver,
-  dismissMethod: DismissMethod,
-  alarmCount = 1,
-): Promise<void> {
-  const alarm = { hour: 6, minute: 30, label: "Get up", dismissMethod };
-  await device.createGroupWithAlarms("Workdays", Array(alarmCount).fill(alarm));
-  await device.openApp();
-  await device.ringNextAlarm();
-}
+import { dragBy, getButton } from "../../e2e/support/controls";
+import { startRinging } from "../../e2e/support/startRinging";
+import { LONGEST_GROUP_NAME, LONGEST_LABEL, type Scene } from "./Scene";
 
 export const RINGING_SCENES: Scene[] = [
   {
     name: "ringing-slide",
-    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "slide");
       return page.getByRole("slider");
@@ -25,7 +12,6 @@ export const RINGING_SCENES: Scene[] = [
   },
   {
     name: "ringing-math",
-    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "math");
       await getButton(page, "1").click({ clickCount: 2 });
@@ -43,7 +29,6 @@ export const RINGING_SCENES: Scene[] = [
   },
   {
     name: "ringing-tap",
-    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "tap");
       for (const count of [10, 9, 8])
@@ -53,7 +38,6 @@ export const RINGING_SCENES: Scene[] = [
   },
   {
     name: "ringing-hold",
-    representsScreen: true,
     async open(page, device) {
       await startRinging(device, "hold", 2);
       return page.getByText("1 more alarm waiting");

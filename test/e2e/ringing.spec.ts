@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import { typography } from "../../src/theme/typography";
 import { MONDAY_TO_FRIDAY } from "../support/calendar";
-import { startRinging } from "./scenes/ringingScenes";
-import { dragBy, getButton } from "./scenes/Scene";
+import { dragBy, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { startRinging } from "./support/startRinging";
 
 /** The track is 342 wide in this window, and the thumb with its padding 84. */
 const SLIDE_TRAVEL = 258;
@@ -75,4 +76,15 @@ test("Ringing is usable over an open confirmation", async ({ page, device }) => 
   await slideTo(page, 1);
 
   await expect(getRinging(page)).toBeHidden();
+});
+
+test("the widest 12-hour time fits on one line", async ({ page, device }) => {
+  await device.set24HourFormat(false);
+  await device.createGroupWithAlarms("Work", [{ hour: 22, minute: 48 }]);
+  await device.openApp();
+
+  await device.ringNextAlarm();
+
+  const box = await getRinging(page).getByText("10:48 PM").boundingBox();
+  expect(box?.height).toBeLessThan(2 * typography.narrowRingingTime.lineHeight);
 });

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import type { PreviewDevice } from "../../../dev/device/PreviewDevice";
-import { getButton, type Scene } from "./Scene";
+import { getButton } from "../../e2e/support/controls";
+import { type Scene } from "./Scene";
 
 const RENDER_ERROR = "deliberate render error";
 
@@ -36,7 +37,6 @@ async function breakRendering(page: Page): Promise<void> {
 export const SYSTEM_SCENES: Scene[] = [
   {
     name: "permission-prompt",
-    representsScreen: true,
     options: { isFreshInstall: true },
     async open(page, device) {
       await device.openApp();
@@ -46,7 +46,6 @@ export const SYSTEM_SCENES: Scene[] = [
   },
   {
     name: "settings",
-    representsScreen: true,
     async open(page, device) {
       await device.runCommand("updateSettings", { showRemainingTime: true });
       await device.setPermission("exactAlarms", false);
@@ -67,7 +66,6 @@ export const SYSTEM_SCENES: Scene[] = [
   },
   {
     name: "storage-unreadable",
-    representsScreen: true,
     async open(page, device) {
       await device.setDatabaseFault("open");
       await device.restartApp();

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
-import type { DeviceDriver } from "../support/createDeviceDriver";
-import { getButton, LONGEST_GROUP_NAME, LONGEST_LABEL, openSampleHome, type Scene } from "./Scene";
+import { getButton } from "../../e2e/support/controls";
+import type { DeviceDriver } from "../../e2e/support/createDeviceDriver";
+import { LONGEST_GROUP_NAME, LONGEST_LABEL, openSampleHome, type Scene } from "./Scene";
 
 async function openEditor(page: Page, device: DeviceDriver): Promise<void> {
   await openSampleHome(device);
@@ -11,7 +12,6 @@ async function openEditor(page: Page, device: DeviceDriver): Promise<void> {
 export const EDITOR_SCENES: Scene[] = [
   {
     name: "editor",
-    representsScreen: true,
     async open(page, device) {
       await openEditor(page, device);
       return page.getByText("Edit alarm");
@@ -93,7 +93,6 @@ export const EDITOR_SCENES: Scene[] = [
   },
   {
     name: "ringtone-picker",
-    representsScreen: true,
     async open(page, device) {
       await openEditor(page, device);
       await getButton(page, /^Ringtone/).click();

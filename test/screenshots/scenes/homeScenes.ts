@@ -1,17 +1,10 @@
+import { dragBy, getButton } from "../../e2e/support/controls";
 import { MONDAY, MONDAY_TO_FRIDAY, WEDNESDAY } from "../../support/calendar";
-import {
-  dragBy,
-  getButton,
-  LONGEST_GROUP_NAME,
-  LONGEST_LABEL,
-  openSampleHome,
-  type Scene,
-} from "./Scene";
+import { LONGEST_GROUP_NAME, LONGEST_LABEL, openSampleHome, type Scene } from "./Scene";
 
 export const HOME_SCENES: Scene[] = [
   {
     name: "home",
-    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       return page.getByText("Tue 06:30");
@@ -102,7 +95,6 @@ export const HOME_SCENES: Scene[] = [
   },
   {
     name: "home-delete-alarm",
-    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       await dragBy(getButton(page, /^06:30/), -120);
@@ -129,7 +121,6 @@ export const HOME_SCENES: Scene[] = [
   },
   {
     name: "week-ahead",
-    representsScreen: true,
     async open(page, device) {
       await openSampleHome(device);
       await getButton(page, /^Next alarm/).click();
