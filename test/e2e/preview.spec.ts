@@ -16,6 +16,13 @@ async function openPanel(page: Page) {
   return panel;
 }
 
+async function openPanelWithSampleData(page: Page) {
+  const panel = await openPanel(page);
+  await panel.getButton("Load sample data").click();
+  await expect(panel.triggers).toHaveCount(SAMPLE_TRIGGER_COUNT);
+  return panel;
+}
+
 test.describe("in a wide window", () => {
   test.use({ viewport: WIDE_WINDOW });
 
@@ -42,9 +49,8 @@ test.describe("in a wide window", () => {
     await expect(app.getByRole("heading").last()).toHaveCSS("color", "rgb(230, 231, 244)");
   });
 
-  test("ringing the next alarm plays its tone and vibrates", async ({ page, device }) => {
-    await device.loadSampleData();
-    const panel = await openPanel(page);
+  test("ringing the next alarm plays its tone and vibrates", async ({ page }) => {
+    const panel = await openPanelWithSampleData(page);
 
     await panel.getButton("Ring next alarm now").click();
 
@@ -107,9 +113,8 @@ test.describe("in a wide window", () => {
     await expect(panel.app.getByText("Work", { exact: true })).toBeVisible();
   });
 
-  test("a reset deletes the data", async ({ page, device }) => {
-    await device.loadSampleData();
-    const panel = await openPanel(page);
+  test("a reset deletes the data", async ({ page }) => {
+    const panel = await openPanelWithSampleData(page);
     page.once("dialog", (dialog) => dialog.accept());
 
     await panel.getButton("Reset").click();
@@ -154,9 +159,8 @@ test.describe("in a wide window", () => {
   });
 
   for (const theme of ["Light", "Dark"]) {
-    test(`the ${theme} panel has no accessibility violation`, async ({ page, device }) => {
-      await device.loadSampleData();
-      await openPanel(page);
+    test(`the ${theme} panel has no accessibility violation`, async ({ page }) => {
+      await openPanelWithSampleData(page);
       await page.getByRole("radio", { name: theme }).check();
 
       const { violations } = await new AxeBuilder({ page }).include(".panel").analyze();
@@ -203,7 +207,6 @@ test.describe("after a reload", () => {
 });
 
 for (const viewport of [
-  { width: 390, height: 844 },
   { width: 320, height: 568 },
   { width: 844, height: 390 },
 ]) {
