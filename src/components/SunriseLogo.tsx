@@ -1,12 +1,12 @@
 import { useId } from "react";
 import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
+import { skyColors } from "../theme/colors";
+
 interface SunriseLogoProps {
   /** Diameter in dp. At 160 it matches Android's splash screen. */
-  size: number;
+  readonly size: number;
 }
-
-const SUN_COLOR = "#FFC978";
 
 /** The launcher icon, clipped to a circle. The artwork repeats res/drawable/splash_icon.xml. */
 export function SunriseLogo({ size }: SunriseLogoProps) {
@@ -27,13 +27,13 @@ export function SunriseLogo({ size }: SunriseLogoProps) {
       </Defs>
       <G clipPath={`url(#${clipId})`}>
         <Rect width={108} height={108} fill={`url(#${skyId})`} />
-        <Circle cx={54} cy={55} r={32} fill={SUN_COLOR} fillOpacity={0.12} />
-        <Circle cx={54} cy={55} r={26} fill={SUN_COLOR} fillOpacity={0.2} />
-        <Circle cx={54} cy={55} r={20} fill={SUN_COLOR} />
+        <Circle cx={54} cy={55} r={32} fill={skyColors.sun} fillOpacity={0.12} />
+        <Circle cx={54} cy={55} r={26} fill={skyColors.sun} fillOpacity={0.2} />
+        <Circle cx={54} cy={55} r={20} fill={skyColors.sun} />
         <Path
           d="M54,42.5 V55 L62,50.4"
           fill="none"
-          stroke="#3A2300"
+          stroke={skyColors.onSun}
           strokeWidth={3.4}
           strokeLinecap="round"
           strokeLinejoin="round"

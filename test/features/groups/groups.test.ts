@@ -88,14 +88,23 @@ describe("a new group", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Travel");
   });
 
-  it("can be saved again after a failed write", async () => {
-    const phone = await openDialog();
-    await enterText("Name", "Travel");
-    phone.database.setFault("nextWrite");
-    await pressButton("Save");
-    expect(queryToast(SAVE_FAILED)).toBeOnTheScreen();
-    await pressButton("Save");
-    expect(listGroupNames()).toEqual(["Travel"]);
+  describe("whose write fails", () => {
+    beforeEach(async () => {
+      const phone = await openDialog();
+      await enterText("Name", "Travel");
+      phone.database.setFault("nextWrite");
+      await pressButton("Save");
+    });
+
+    it("is reported in a toast", () => {
+      expect(queryToast(SAVE_FAILED)).toBeOnTheScreen();
+    });
+
+    it("can be saved again", async () => {
+      await pressButton("Save");
+
+      expect(listGroupNames()).toEqual(["Travel"]);
+    });
   });
 });
 
